@@ -1,0 +1,7 @@
+/** An expected failure. Its `message` is in the user's words and is shown unchanged. */
+export class UserFacingError extends Error {}
+
+/** Returns the message of a `UserFacingError`, and `fallbackMessage` for any other `error`. */
+export function getUserMessage(error: unknown, fallbackMessage: string): string {
+  return error instanceof UserFacingError ? error.message : fallbackMessage;
+}
