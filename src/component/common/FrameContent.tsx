@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from './theme';
+
+const MAX_READABLE_WIDTH = 680;
+
+export interface FrameContentProps {
+  header?: ReactNode;
+  /** Pinned under the content, above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` scroll by themselves, as a virtualized list does. */
+  isScrollable?: boolean;
+  /** Removes the maximum readable width. */
+  isFullWidth?: boolean;
+  children?: ReactNode;
+}
+
+interface Props extends FrameContentProps {
+  /** The safe area under the frame, in points. */
+  bottomInset: number;
+}
+
+/** The header, content and footer column that `Screen`, `ModalPage` and `Sheet` share. */
+export function FrameContent({
+  header,
+  footer,
+  isScrollable = true,
+  isFullWidth = false,
+  bottomInset,
+  children,
+}: Props): ReactElement {
+  const columnStyle = [styles.column, !isFullWidth && styles.readableColumn];
+  const contentInset = footer ? 0 : bottomInset;
+  return (
+    <>
+      {header ? <View style={[columnStyle, styles.header]}>{header}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          // Focusable, so that a hardware keyboard can scroll content that has no control.
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            columnStyle,
+            styles.content,
+            { paddingBottom: contentInset + spacing.lg },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View
+          style={[
+            columnStyle,
+            styles.content,
+            styles.fixedContent,
+            { paddingBottom: contentInset },
+          ]}
+        >
+          {children}
+        </View>
+      )}
+      {footer ? (
+        <View
+          style={[columnStyle, styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
+  readableColumn: { maxWidth: MAX_READABLE_WIDTH },
+  header: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
+  fixedContent: { flex: 1 },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+});

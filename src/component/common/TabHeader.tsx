@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { spacing } from './theme';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+/** The large title row of a tab. Its parent supplies the gutters. */
+export function TabHeader({ title, subtitle, actions }: Props): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingLeft: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
+
+const DURATION_MILLISECONDS = 220;
+
+/** Moves `value` to `toValue`, at once when Reduce Motion is on. */
+export async function animateValue(value: Animated.Value, toValue: number): Promise<void> {
+  const isReduceMotionEnabled = await AccessibilityInfo.isReduceMotionEnabled();
+  Animated.timing(value, {
+    toValue,
+    duration: isReduceMotionEnabled ? 0 : DURATION_MILLISECONDS,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: true,
+  }).start();
+}
+
+/** Returns a value that starts at `initialValue` and animates to each `targetValue`. */
+export function useTransitionValue(initialValue: number, targetValue: number): Animated.Value {
+  const [value] = useState(() => new Animated.Value(initialValue));
+  useEffect(() => {
+    animateValue(value, targetValue);
+  }, [value, targetValue]);
+  return value;
+}

@@ -1,0 +1,78 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import type { DateTimePickers } from '../../../api/DateTimePickers';
+import { createOverlay } from './createOverlay';
+import { OverlayContext, type Overlay } from './useOverlay';
+
+interface Layer {
+  id: number;
+  content: ReactNode;
+  close(): void;
+}
+
+interface Props {
+  dateTimePickers: DateTimePickers;
+  children: ReactNode;
+}
+
+/** Renders overlays as plain views, so that toasts and the app lock can stay above them. */
+export function OverlayProvider({ dateTimePickers, children }: Props): ReactElement {
+  const [layers, setLayers] = useState<Layer[]>([]);
+  const nextLayerId = useRef(0);
+  const topLayer = layers.at(-1);
+
+  const open: Overlay['open'] = useCallback(
+    (render) =>
+      new Promise((resolve) => {
+        const id = nextLayerId.current++;
+        const close: Parameters<typeof render>[0] = (result) => {
+          setLayers((current) => current.filter((layer) => layer.id !== id));
+          resolve(result);
+        };
+        const layer = { id, content: render(close), close };
+        Keyboard.dismiss();
+        setLayers((current) => [...current, layer]);
+      }),
+    [],
+  );
+  const overlay = useMemo(() => createOverlay(open, dateTimePickers), [open, dateTimePickers]);
+
+  // The newest listener runs first, so this one takes precedence over the navigator's.
+  useEffect(() => {
+    if (topLayer === undefined || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      topLayer.close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [topLayer]);
+
+  // `collapsable={false}` keeps native views from being reparented when `aria-hidden` changes.
+  return (
+    <OverlayContext value={overlay}>
+      <View collapsable={false} aria-hidden={topLayer !== undefined} style={styles.content}>
+        {children}
+      </View>
+      {layers.map((layer) => (
+        <View
+          key={layer.id}
+          collapsable={false}
+          aria-hidden={layer !== topLayer}
+          style={StyleSheet.absoluteFill}
+        >
+          {layer.content}
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
