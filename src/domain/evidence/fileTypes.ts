@@ -1,0 +1,21 @@
+import type { EvidenceMimeType } from '../record/types';
+
+const FILE_EXTENSIONS: Record<EvidenceMimeType, string> = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/heic': 'heic',
+};
+
+export function isImageType(mimeType: EvidenceMimeType): boolean {
+  return mimeType !== 'application/pdf';
+}
+
+export function getFileKindLabel(mimeType: EvidenceMimeType): 'Photo' | 'PDF' {
+  return isImageType(mimeType) ? 'Photo' : 'PDF';
+}
+
+/** Returns the extension without a leading dot. */
+export function getFileExtension(mimeType: EvidenceMimeType): string {
+  return FILE_EXTENSIONS[mimeType];
+}
