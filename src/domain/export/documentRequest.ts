@@ -1,0 +1,38 @@
+import type { CredentialRow } from '../credential/credentialRow';
+import { CREDENTIAL_STATES } from '../credential/credentialState';
+import { listIdentifiers, redactIdentifiers } from '../credential/identifierMasking';
+import { STATE_LABELS } from '../credential/labels';
+import { formatDate } from '../date/formatDate';
+import type { CalendarDate } from '../date/types';
+import type { Holder } from '../record/types';
+
+function describeNeed(row: CredentialRow, currentDate: CalendarDate): string {
+  if (row.currentPeriod === null) return 'not on file';
+  const { expiryDate } = row.currentPeriod;
+  const isExpired = expiryDate !== null && expiryDate < currentDate;
+  if (expiryDate === null || (row.state === 'missing' && !isExpired)) return 'copy needed';
+  return `${isExpired ? 'expired' : 'expires'} ${formatDate(expiryDate)}`;
+}
+
+/** Lists the expired, missing and expiring `rows` of `holder`. Returns null when there are none. */
+export function buildDocumentRequest(
+  holder: Holder,
+  rows: readonly CredentialRow[],
+  currentDate: CalendarDate,
+): string | null {
+  const identifiers = rows.flatMap((row) => listIdentifiers(row.credential, row.periods));
+  const redact = (text: string): string => redactIdentifiers(text, identifiers);
+  const sections = CREDENTIAL_STATES.filter((state) => state !== 'ready').flatMap((state) => {
+    const lines = rows
+      .filter((row) => row.state === state && !row.isArchived)
+      .map((row) => `- ${redact(row.credential.title)} (${describeNeed(row, currentDate)})`);
+    return lines.length === 0 ? [] : [[STATE_LABELS[state], ...lines].join('\n')];
+  });
+  if (sections.length === 0) return null;
+  return [
+    `Hi ${redact(holder.name)},`,
+    'Please send a current copy of the following.',
+    ...sections,
+    'Thank you.',
+  ].join('\n\n');
+}
