@@ -31,8 +31,7 @@ export function Card({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      aria-current={isSelected}
-      accessibilityState={{ selected: isSelected }}
+      aria-selected={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [cardStyle, pressed && { backgroundColor: colors.surfaceMuted }]}
     >

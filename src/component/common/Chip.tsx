@@ -32,9 +32,7 @@ export function Chip({
     <Pressable
       role="button"
       aria-label={accessibilityLabel ?? label}
-      // ARIA allows no `aria-selected` on a button, and React Native does not read `aria-pressed`.
-      aria-pressed={isSelected}
-      accessibilityState={{ selected: isSelected }}
+      aria-selected={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed, style]}
     >

@@ -50,8 +50,7 @@ export function ListRow({
         <Pressable
           role="button"
           aria-label={accessibilityLabel}
-          aria-current={isSelected}
-          accessibilityState={{ selected: isSelected }}
+          aria-selected={isSelected}
           disabled={disabled}
           onPress={() => onPress()}
           style={({ pressed }) => [

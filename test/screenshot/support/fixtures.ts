@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+import { test as base, expect } from '../../browser/support/fixtures';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../build/screenshots');
+
+interface Fixtures {
+  /** Writes `build/screenshots/<project>/<name>.png` and checks the page's accessibility. */
+  capture(name: string): Promise<void>;
+  isTablet: boolean;
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+export const test = base.extend<Fixtures>({
+  capture: async ({ page }, provide, testInfo) => {
+    await provide(async (name) => {
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, testInfo.project.name, `${name}.png`),
+      });
+      // Soft, so that one violation does not cost the test's remaining screenshots.
+      expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
+    });
+  },
+
+  isTablet: async ({ viewport }, provide) => {
+    await provide(viewport !== null && viewport.width >= 700);
+  },
+});
+
+export { expect };
