@@ -21,6 +21,9 @@ export interface ZipArchive {
   createZip(sourceDirectory: string, zipPath: string, options: ZipOptions): Promise<void>;
   /** Lists files, not directories. Rejects with `InvalidArchiveError`. */
   listEntries(zipPath: string): Promise<ZipEntry[]>;
-  /** Rejects with `WrongPassphraseError`, `InvalidArchiveError` or `DiskFullError`. */
+  /**
+   * Rejects with `WrongPassphraseError`, `InvalidArchiveError` or `DiskFullError`, and can then
+   * leave files in `outputDirectory`. An archive without encryption ignores the passphrase.
+   */
   extractZip(zipPath: string, outputDirectory: string, options: ZipOptions): Promise<void>;
 }
