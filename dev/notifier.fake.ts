@@ -1,5 +1,6 @@
 import type { Clock } from '../src/api/Clock';
-import type { LocalNotification, NotificationPermission, Notifier } from '../src/api/Notifier';
+import type { NotificationPermission, Notifier } from '../src/api/Notifier';
+import type { LocalNotification } from '../src/domain/reminder/types';
 import { createListenerSet } from './listenerSet';
 
 /** iOS silently drops pending requests past this count. */
@@ -21,12 +22,16 @@ export interface FakeNotifier extends Notifier {
   deliverDue(): LocalNotification[];
   /** Taps a delivered notification. With no subscriber yet, it is the tap that launches the app. */
   tap(id: string): void;
+  /** Runs the background handler, as Android does after a delivery. */
+  runBackgroundHandler(): Promise<void>;
 }
 
 export function createFakeNotifier(clock: Clock): FakeNotifier {
   const tapListeners = createListenerSet<string | null>();
   const deliveryListeners = createListenerSet();
+  const displayed = new Map<string, LocalNotification>();
   let launchNotification: LocalNotification | null = null;
+  let backgroundHandler: (() => Promise<void>) | null = null;
 
   function removeDue(): LocalNotification[] {
     const now = clock.getNow();
@@ -40,6 +45,7 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
   function recordDeliveries(notifications: LocalNotification[]): LocalNotification[] {
     if (notifier.permission !== 'granted') return [];
     notifier.delivered.push(...notifications);
+    notifications.forEach((notification) => displayed.set(notification.id, notification));
     return notifications;
   }
 
@@ -72,12 +78,15 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
 
     async cancelAll() {
       notifier.pending.clear();
+      displayed.clear();
     },
 
     async listPending() {
       if (!notifier.isDeliveryDelayed) recordDeliveries(removeDue());
       return [...notifier.pending.values()];
     },
+
+    listDelivered: async () => [...displayed.values()],
 
     getPermission: async () => notifier.permission,
 
@@ -107,6 +116,15 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
     },
 
     subscribeToDeliveries: deliveryListeners.subscribe,
+
+    setBackgroundHandler(handler) {
+      backgroundHandler = handler;
+    },
+
+    async runBackgroundHandler() {
+      if (!backgroundHandler) throw new Error('No background handler is set.');
+      await backgroundHandler();
+    },
 
     deliverDue() {
       const notifications = recordDeliveries(removeDue());
