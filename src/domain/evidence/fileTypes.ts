@@ -1,4 +1,7 @@
 import type { EvidenceMimeType } from '../record/types';
+import { BYTES_PER_MEGABYTE } from '../text/formatByteCount';
+
+export const MAX_EVIDENCE_BYTE_COUNT = 25 * BYTES_PER_MEGABYTE;
 
 const FILE_EXTENSIONS: Record<EvidenceMimeType, string> = {
   'application/pdf': 'pdf',
