@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView } from './FormScrollView';
 import { spacing } from './theme';
 
 const MAX_READABLE_WIDTH = 680;
@@ -35,18 +36,11 @@ export function FrameContent({
     <>
       {header ? <View style={[columnStyle, styles.header]}>{header}</View> : null}
       {isScrollable ? (
-        <ScrollView
-          // Focusable, so that a hardware keyboard can scroll content that has no control.
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            columnStyle,
-            styles.content,
-            { paddingBottom: contentInset + spacing.lg },
-          ]}
+        <FormScrollView
+          contentStyle={[columnStyle, styles.content, { paddingBottom: contentInset + spacing.lg }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View
           style={[

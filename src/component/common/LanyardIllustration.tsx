@@ -5,11 +5,15 @@ import { useTheme } from './theme';
 
 export function LanyardIllustration({ size = 230 }: { size?: number }): ReactElement {
   const { colors, isDark } = useTheme();
-  const cardColor = isDark ? colors.background : colors.card;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 230 230">
-        <Circle cx={115} cy={121} r={106} fill={colors.accentBackground} />
+        <Circle
+          cx={115}
+          cy={121}
+          r={106}
+          fill={isDark ? colors.surface : colors.accentBackground}
+        />
         <Rect
           x={44}
           y={88}
@@ -17,7 +21,7 @@ export function LanyardIllustration({ size = 230 }: { size?: number }): ReactEle
           height={128}
           rx={16}
           transform="rotate(-9 96 152)"
-          fill={colors.surface}
+          fill={isDark ? colors.surfaceMuted : colors.surface}
           stroke={colors.border}
         />
         <Path
@@ -26,7 +30,7 @@ export function LanyardIllustration({ size = 230 }: { size?: number }): ReactEle
           strokeWidth={14}
           strokeLinecap="round"
         />
-        <Rect x={61} y={79} width={110} height={134} rx={16} fill={cardColor} />
+        <Rect x={61} y={79} width={110} height={134} rx={16} fill={colors.card} />
         <Rect x={99} y={89} width={34} height={7} rx={3.5} fill={colors.onCardSecondary} />
         <Rect x={109.5} y={67} width={11} height={27} rx={5} fill={colors.inputBorder} />
         <Circle cx={116} cy={131} r={18} fill={colors.onCardMuted} />

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   // The negative margin takes the height of the touch target out of the gap above the header.
   header: {
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

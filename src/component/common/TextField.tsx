@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { fieldStyles, getFieldBoxStyle } from './fieldStyles';
+import { FocusedInputContext } from './FormScrollView';
 import { useTheme } from './theme';
 
 export interface TextFieldProps extends TextInputProps {
@@ -24,6 +25,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  const focusedInputRef = useContext(FocusedInputContext);
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(errorMessage);
   return (
@@ -37,10 +39,12 @@ export function TextField({
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
+            if (focusedInputRef) focusedInputRef.current = event.currentTarget;
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            if (focusedInputRef) focusedInputRef.current = null;
             onBlur?.(event);
           }}
           style={[

@@ -23,6 +23,7 @@ export function useDragToClose(onClose: () => void): DragToClose {
     const dragOffset = new Animated.Value(0);
     const { panHandlers } = PanResponder.create({
       onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dy }) => dragOffset.setValue(Math.max(dy, 0)),
       onPanResponderRelease: (_event, { dy, vy }) => {
         if (dy > CLOSE_DISTANCE || (dy > 0 && vy > CLOSE_VELOCITY)) onCloseRef.current();

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Toast } from './Toast';
 import { ToastContext, type ToastRequest } from './useToast';
 
@@ -10,6 +11,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<(ToastRequest & { id: number }) | null>(null);
 
   const showToast = useCallback((request: ToastRequest) => {
+    // The keyboard would cover the toast.
+    if (request.tone === 'error') Keyboard.dismiss();
     setToast((previous) => ({ ...request, id: (previous?.id ?? 0) + 1 }));
   }, []);
 
