@@ -19,7 +19,7 @@ async function inspectFile(fileStore: FileStore, picked: PickedFile): Promise<Pe
   const mimeType = detectMimeType(await fileStore.readBytes(picked.path, SIGNATURE_BYTE_COUNT));
   if (mimeType === null) {
     throw new UserFacingError(
-      'What is in this file is not a PDF, JPEG, PNG or HEIC. Choose another one.',
+      'This file is not a PDF, JPEG, PNG or HEIC, or it is damaged. Choose another one.',
     );
   }
   return { ...picked, mimeType, sizeBytes };
