@@ -1,5 +1,5 @@
-// At up to 4 bytes each, this leaves room for a suffix within the limit of 255 bytes.
-const MAX_CHARACTER_COUNT = 56;
+// At up to 4 bytes each, this leaves room for a title and date within the limit of 255 bytes.
+const MAX_CHARACTER_COUNT = 50;
 const FALLBACK_NAME = 'Untitled';
 
 // Path separators, characters that Windows reserves, characters with a meaning in a file URI,

@@ -1,6 +1,6 @@
 import { buildDocumentRequest } from '../../domain/export/documentRequest';
 import { requireHolder } from '../../domain/record/accessors';
-import { selectCurrentDate, selectRecords, selectRowsByHolder } from '../selectors';
+import { selectCurrentDate, selectRankedRows, selectRecords } from '../selectors';
 import type { AppThunk } from '../types';
 
 /** Shares the holder's document request. Resolves with false when there is nothing to request. */
@@ -9,7 +9,7 @@ export function requestDocuments(holderId: string): AppThunk<boolean> {
     const state = getState();
     const message = buildDocumentRequest(
       requireHolder(selectRecords(state), holderId),
-      selectRowsByHolder(state).get(holderId) ?? [],
+      selectRankedRows(state),
       selectCurrentDate(state),
     );
     if (message !== null) await services.shareSheet.shareText(message);

@@ -1,0 +1,89 @@
+import type { CredentialRow } from '../../credential/credentialRow';
+import type { CredentialState } from '../../credential/credentialState';
+import { describeFutureStart } from '../../credential/describeRow';
+import { CATEGORY_LABELS } from '../../credential/labels';
+import { formatDate } from '../../date/formatDate';
+import { isFromBeforeRenewal, listCurrentEvidence } from '../../evidence/evidenceGroups';
+import { getFileKindLabel } from '../../evidence/fileTypes';
+import type { Evidence } from '../../record/types';
+import { joinDetails } from '../../text/joinDetails';
+import { cacheByText } from '../cacheByText';
+import type { ExportContent } from '../exportContent';
+import type { ColumnName, TextStyleName } from './reportLayout';
+
+export interface Paragraph {
+  style: TextStyleName;
+  text: string;
+}
+
+export type TextColumnName = Exclude<ColumnName, 'state'>;
+export type ReportRow = Record<TextColumnName, Paragraph[]> & { state: CredentialState };
+
+const EMPTY_CELL = '—';
+
+function toParagraphs(style: TextStyleName, text: string | null | undefined | false): Paragraph[] {
+  return text ? [{ style, text }] : [];
+}
+
+/** Returns a function that gives the text of a row. `missingPaths` are evidence files not found. */
+export function createRowFormatter(
+  content: ExportContent,
+  missingPaths: ReadonlySet<string>,
+): (row: CredentialRow) => ReportRow {
+  const asOfDate = content.forecastDate ?? content.currentDate;
+  const formatCachedDate = cacheByText(formatDate);
+
+  function describeExpiry({ currentPeriod, state }: CredentialRow): Paragraph[] {
+    if (currentPeriod === null) return toParagraphs('body', 'Not added');
+    const { expiryDate } = currentPeriod;
+    const isMissingAndExpired = state === 'missing' && expiryDate !== null && expiryDate < asOfDate;
+    return toParagraphs('body', expiryDate ? formatCachedDate(expiryDate) : 'No expiry').concat(
+      toParagraphs('warning', isMissingAndExpired && 'Expired'),
+      toParagraphs('warning', describeFutureStart(currentPeriod, asOfDate)),
+    );
+  }
+
+  function summarizeEvidence({ file, seenOn, version }: Evidence): string {
+    if (file) return `${getFileKindLabel(file.mimeType)}, version ${version}`;
+    return seenOn ? `Original seen ${formatCachedDate(seenOn)}` : `Details, version ${version}`;
+  }
+
+  function describeEvidence(evidence: Evidence, row: CredentialRow): Paragraph[] {
+    const { file, label, reference } = evidence;
+    const details = joinDetails(
+      label && content.redact(label, row.holder.id),
+      reference && `Ref. ${content.formatIdentifier(content.redact(reference, row.holder.id))}`,
+      !content.isMasked && file?.fileName,
+    );
+    const isFileMissing = file !== null && missingPaths.has(file.relativePath);
+    const isOutdated = isFromBeforeRenewal(evidence, row.periods);
+    return toParagraphs('body', summarizeEvidence(evidence)).concat(
+      toParagraphs('caption', details),
+      toParagraphs('warning', isOutdated && 'From before this renewal'),
+      toParagraphs('warning', isFileMissing && 'File missing from this package'),
+    );
+  }
+
+  function describeAllEvidence(row: CredentialRow): Paragraph[] {
+    if (row.evidence.length > 0) {
+      return listCurrentEvidence(row.evidence).flatMap((item) => describeEvidence(item, row));
+    }
+    const isRequired = row.requirement?.evidenceRequired;
+    return toParagraphs('body', isRequired ? 'Required, none added' : EMPTY_CELL);
+  }
+
+  return (row) => {
+    const { title, category, issuer, identifier, holderId } = row.credential;
+    const redactedIssuer = issuer && content.redact(issuer, holderId);
+    return {
+      credential: [
+        { style: 'title', text: content.redact(title, holderId) },
+        { style: 'caption', text: joinDetails(CATEGORY_LABELS[category], redactedIssuer) },
+      ],
+      number: toParagraphs('body', identifier ? content.formatIdentifier(identifier) : EMPTY_CELL),
+      expires: describeExpiry(row),
+      state: row.state,
+      evidence: describeAllEvidence(row),
+    };
+  };
+}
