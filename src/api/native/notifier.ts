@@ -11,8 +11,8 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 import type { LocalNotification } from '../../domain/reminder/types';
-import type { NotificationPermission, Notifier } from '../Notifier';
-import { createNotifierEvents, readCredentialId, readText } from './notifierEvents';
+import type { DeliveredNotification, NotificationPermission, Notifier } from '../Notifier';
+import { createNotifierEvents, readData } from './notifierEvents';
 import NativeDevice from './spec/NativeDevice';
 
 // Android never changes the sound or raises the importance of a channel that exists.
@@ -24,21 +24,35 @@ const CHANNEL: AndroidChannel = {
   sound: 'default',
 };
 
+/** Android parses a title and a body as HTML. */
+function toNativeText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
+
 function toNativeNotification({ id, title, body, credentialId }: LocalNotification): Notification {
   return {
     id,
-    title,
-    body,
-    data: credentialId === null ? {} : { credentialId },
+    title: toNativeText(title),
+    body: toNativeText(body),
+    // The unescaped text is read back to compare it with the plan.
+    data: { title, body, ...(credentialId !== null && { credentialId }) },
     android: {
       channelId: CHANNEL.id,
       smallIcon: 'ic_notification',
       category: AndroidCategory.REMINDER,
       sound: 'default',
       pressAction: { id: 'default', launchActivity: 'default' },
-      style: { type: AndroidStyle.BIGTEXT, text: body },
+      style: { type: AndroidStyle.BIGTEXT, text: toNativeText(body) },
     },
     ios: { sound: 'default' },
+  };
+}
+
+function readText(notification: Notification): DeliveredNotification {
+  return {
+    id: notification.id ?? '',
+    title: readData(notification, 'title') ?? '',
+    body: readData(notification, 'body') ?? '',
   };
 }
 
@@ -91,7 +105,7 @@ export function createNotifier(): Notifier {
       return triggers.map(({ notification, trigger }) => ({
         ...readText(notification),
         fireAt: trigger.type === TriggerType.TIMESTAMP ? trigger.timestamp : 0,
-        credentialId: readCredentialId(notification),
+        credentialId: readData(notification, 'credentialId'),
       }));
     },
 

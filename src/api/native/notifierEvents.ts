@@ -1,5 +1,5 @@
 import notifee, { EventType, type Event, type Notification } from 'react-native-notify-kit';
-import type { DeliveredNotification, Notifier } from '../Notifier';
+import type { Notifier } from '../Notifier';
 
 type TapListener = (credentialId: string | null) => void;
 
@@ -17,12 +17,9 @@ const RECONCILE_EVENT_TYPES = [
   EventType.CHANNEL_BLOCKED,
 ];
 
-export function readText({ id = '', title = '', body = '' }: Notification): DeliveredNotification {
-  return { id, title, body };
-}
-
-export function readCredentialId({ data }: Notification): string | null {
-  return typeof data?.credentialId === 'string' ? data.credentialId : null;
+export function readData({ data }: Notification, key: string): string | null {
+  const value = data?.[key];
+  return typeof value === 'string' ? value : null;
 }
 
 export function createNotifierEvents(): NotifierEvents {
@@ -33,7 +30,7 @@ export function createNotifierEvents(): NotifierEvents {
 
   function flushTap(): void {
     if (unreportedTap === null || tapListeners.size === 0) return;
-    const credentialId = readCredentialId(unreportedTap);
+    const credentialId = readData(unreportedTap, 'credentialId');
     unreportedTap = null;
     tapListeners.forEach((listener) => listener(credentialId));
   }

@@ -130,7 +130,3 @@ export function listReminders(
     };
   });
 }
-
-export function findNextReminder(reminders: readonly Reminder[]): Reminder | undefined {
-  return reminders.find(({ status }) => status === 'scheduled');
-}

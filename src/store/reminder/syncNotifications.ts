@@ -1,5 +1,6 @@
 import type { DeliveredNotification, Notifier } from '../../api/Notifier';
 import type { Services } from '../../api/Services';
+import { MILLISECONDS_PER_DAY } from '../../domain/date/calendarDate';
 import type { Records } from '../../domain/record/types';
 import {
   planNotifications,
@@ -69,7 +70,9 @@ async function listOperations(
 
   // After a move west, the wall-clock time of a delivered reminder can be ahead again.
   const planned = planNotifications(records, now, clock.getUtcOffsetMinutes).filter(
-    (notification) => !delivered.some((other) => hasSameText(notification, other)),
+    (notification) =>
+      notification.fireAt > now + MILLISECONDS_PER_DAY ||
+      !delivered.some((other) => hasSameText(notification, other)),
   );
   // Android reports a delivery before it removes the trigger from its list.
   const undeliveredIds = pending
