@@ -1,0 +1,74 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { FileTooLargeError } from '../src/api/FileTooLargeError';
+import { buildPreview } from '../src/domain/import/buildPreview';
+import { describeMonthOnlyDates, describeQuestion } from '../src/domain/import/describeQuestion';
+import { MAX_FILE_BYTE_COUNT } from '../src/domain/import/limits';
+import { readSpreadsheet } from '../src/domain/import/readSpreadsheet';
+import type { ImportChoices } from '../src/domain/import/types';
+import { EMPTY_RECORDS } from '../src/domain/record/records';
+
+const USAGE =
+  'Usage: npm run --silent import:dry-run -- FILE [--date-order mdy|dmy] [--holder TEXT] [--title TEXT]';
+
+function parseArguments(): { filePath: string; choices: ImportChoices } {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      'date-order': { type: 'string' },
+      holder: { type: 'string' },
+      title: { type: 'string' },
+    },
+  });
+  const [fileArgument] = positionals;
+  if (fileArgument === undefined || positionals.length > 1) throw new Error(USAGE);
+  const dateOrder = values['date-order'];
+  if (dateOrder !== undefined && dateOrder !== 'mdy' && dateOrder !== 'dmy') {
+    throw new Error(`--date-order must be mdy or dmy, not "${dateOrder}".`);
+  }
+  return {
+    // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
+    filePath: path.resolve(process.env.INIT_CWD ?? '.', fileArgument),
+    choices: {
+      dateOrder,
+      holderName: values.holder?.trim() || undefined,
+      title: values.title?.trim() || undefined,
+    },
+  };
+}
+
+async function printDryRun(): Promise<void> {
+  const { filePath, choices } = parseArguments();
+  if ((await stat(filePath)).size > MAX_FILE_BYTE_COUNT) {
+    throw new FileTooLargeError(MAX_FILE_BYTE_COUNT);
+  }
+  const worksheets = await readSpreadsheet(await readFile(filePath));
+  const preview = buildPreview(worksheets, choices, EMPTY_RECORDS);
+
+  const questions = preview.openQuestions.map((question) => {
+    const { title, detail } = describeQuestion(question);
+    return detail === undefined ? title : `${title} ${detail}`;
+  });
+  if (preview.monthOnlyText !== null) {
+    questions.push(`${describeMonthOnlyDates(preview.monthOnlyText)} Is that right?`);
+  }
+  if (worksheets.length > 1) {
+    const names = worksheets.map(({ name }) => `“${name}”`);
+    questions.push(`Which sheet: ${names.join(' or ')}? This is ${names[preview.sheetIndex]}.`);
+  }
+  const rows = preview.rows.map(({ holderName, title, issuer, identifier, dates }) => ({
+    holder: holderName,
+    title,
+    issuer,
+    identifier,
+    issueDate: dates.issueDate,
+    expiryDate: dates.expiryDate,
+  }));
+  console.log(JSON.stringify({ rows, errors: preview.errors, questions }));
+}
+
+printDryRun().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,111 @@
+import type { CalendarDate } from '../date/types';
+import { cleanLine, getCell, isNoValueText, NO_COLUMN, quoteText } from './cellText';
+import { memoizeByText } from './memoizeByText';
+import { parseDateText, type DateProblem } from './parseDateText';
+import type { Cells, DateExample, DateOrder, Question } from './types';
+
+export type DateReading =
+  | { kind: 'date'; date: CalendarDate }
+  /** `pending` waits for the answer to the date order question. */
+  | { kind: 'empty' | 'noExpiry' | 'pending' }
+  | { kind: 'error'; message: string };
+
+const PROBLEM_MESSAGES: Record<DateProblem, string> = {
+  notDate: 'is not a date',
+  outOfRange: 'is not a date from 1950 to 2100',
+  yearOnly: 'is only a year. Add the month and day',
+  incomplete: 'is not a whole date. Give the day, month and year',
+};
+const ORDER_NAMES: Record<DateOrder, string> = { mdy: 'month first', dmy: 'day first' };
+
+/** Reads the date cells of one sheet in the one order that the sheet proves or the user chose. */
+export class DateReader {
+  /** Null when no cell depends on the order, or the cells prove it. */
+  readonly question: Question | null = null;
+  /** The first cell that had a month but no day. */
+  monthOnlyText: string | null = null;
+
+  private readonly parseCell = memoizeByText(parseDateText);
+  /** The first cell that is valid only in one order, and the first that is valid in both. */
+  private readonly examples: Partial<Record<DateOrder | 'ambiguous', DateExample>> = {};
+  private readonly conflict: string | null = null;
+  private readonly order: DateOrder | undefined;
+
+  constructor(
+    rows: readonly Cells[],
+    firstRowIndex: number,
+    columnIndexes: readonly number[],
+    chosenOrder: DateOrder | undefined,
+  ) {
+    for (const columnIndex of columnIndexes) {
+      if (columnIndex !== NO_COLUMN) this.collectExamples(rows, firstRowIndex, columnIndex);
+    }
+    const { mdy, dmy, ambiguous } = this.examples;
+    if (mdy && dmy) {
+      this.conflict = `Row ${dmy.rowNumber} has the day first (${dmy.text}) and row ${mdy.rowNumber} has the month first (${mdy.text})`;
+    }
+    const provenOrder = this.conflict === null ? ((mdy && 'mdy') ?? (dmy && 'dmy')) : undefined;
+    this.order = chosenOrder ?? provenOrder;
+    const isChoiceContradicted = provenOrder !== undefined && provenOrder !== this.order;
+    if (this.conflict !== null || isChoiceContradicted || (ambiguous && !provenOrder)) {
+      this.question = { kind: 'dateOrder', example: ambiguous ?? null, conflict: this.conflict };
+    }
+  }
+
+  /** A month without a day gives its first day for an issue date and its last for an expiry. */
+  read(cell: string, field: 'issueDate' | 'expiryDate'): DateReading {
+    const parsed = this.parseCell(cell);
+    switch (parsed.kind) {
+      case 'exact':
+        return { kind: 'date', date: parsed.date };
+      case 'month':
+        this.monthOnlyText ??= cleanLine(cell);
+        return { kind: 'date', date: field === 'issueDate' ? parsed.firstDate : parsed.lastDate };
+      case 'orderDependent':
+        return this.readInOrder(cell, parsed);
+      case 'invalid':
+        return createError(cell, PROBLEM_MESSAGES[parsed.problem]);
+      default:
+        return parsed;
+    }
+  }
+
+  /** Like `read`, but `N/A` and the like count as empty. */
+  readOptionalIssueDate(cell: string): DateReading {
+    const reading = this.read(cell, 'issueDate');
+    return reading.kind === 'error' && isNoValueText(cleanLine(cell)) ? { kind: 'empty' } : reading;
+  }
+
+  private readInOrder(cell: string, dates: Record<DateOrder, CalendarDate | null>): DateReading {
+    const date = this.order === undefined ? null : dates[this.order];
+    if (date !== null) return { kind: 'date', date };
+    if (this.order !== undefined) {
+      const problem = `is not a date with the ${ORDER_NAMES[this.order]}`;
+      return createError(cell, this.conflict === null ? problem : `${problem}. ${this.conflict}`);
+    }
+    const text = cleanLine(cell);
+    const isInConflict = text === this.examples.mdy?.text || text === this.examples.dmy?.text;
+    return isInConflict && this.conflict !== null
+      ? { kind: 'error', message: this.conflict }
+      : { kind: 'pending' };
+  }
+
+  private collectExamples(
+    rows: readonly Cells[],
+    firstRowIndex: number,
+    columnIndex: number,
+  ): void {
+    for (let rowIndex = firstRowIndex; rowIndex < rows.length; rowIndex++) {
+      const cell = getCell(rows[rowIndex] ?? [], columnIndex);
+      const parsed = this.parseCell(cell);
+      if (parsed.kind !== 'orderDependent') continue;
+      const onlyOrder = parsed.mdy === null ? 'dmy' : 'mdy';
+      const key = parsed.mdy !== null && parsed.dmy !== null ? 'ambiguous' : onlyOrder;
+      this.examples[key] ??= { rowNumber: rowIndex + 1, text: cleanLine(cell) };
+    }
+  }
+}
+
+function createError(cell: string, problem: string): DateReading {
+  return { kind: 'error', message: `${quoteText(cleanLine(cell))} ${problem}` };
+}

@@ -1,0 +1,162 @@
+import { maskIdentifier } from '../credential/identifierMasking';
+import type { RowGroup } from './groupRows';
+import { getRowExpiryKey, PLACEHOLDER_EXPIRY_KEY, type StoredCredential } from './storedCredential';
+
+/** Bounds the work per row when one holder has thousands of credentials with one title. */
+const MAX_TITLE_CANDIDATE_COUNT = 50;
+const ANY_NUMBER = '*';
+
+type Index = Map<string, StoredCredential[]>;
+
+function addToIndex(index: Index, key: string, stored: StoredCredential): void {
+  const entries = index.get(key);
+  if (entries) entries.push(stored);
+  else index.set(key, [stored]);
+}
+
+function getMask({ credential }: StoredCredential): string {
+  return credential.identifier === null ? '' : maskIdentifier(credential.identifier);
+}
+
+/** Removes and returns the last entry under `key` that no group has claimed. */
+function takeUnclaimed(
+  index: Index,
+  key: string,
+  claimed: ReadonlySet<StoredCredential>,
+): StoredCredential | null {
+  const entries = index.get(key);
+  let stored = entries?.pop();
+  while (stored && claimed.has(stored)) stored = entries?.pop();
+  return stored ?? null;
+}
+
+/** One rule of matching. It indexes the unclaimed credentials and returns the lookup. */
+type MatchingRule = (
+  unclaimed: readonly StoredCredential[],
+  claimed: ReadonlySet<StoredCredential>,
+) => (group: RowGroup) => StoredCredential | null;
+
+const matchNumberAndTitle: MatchingRule = (unclaimed) => {
+  const index = new Map<string, StoredCredential>();
+  unclaimed.forEach((stored) =>
+    stored.numberKeys.forEach((numberKey, position) => {
+      const key = `${stored.holderKey}\n${stored.titleKey}\n${numberKey}`;
+      if (position === 0 || !index.has(key)) index.set(key, stored);
+    }),
+  );
+  // A credential can be claimed twice here: by its current number and by an earlier one.
+  return ({ latestRow: row, numberKey }) =>
+    numberKey === ''
+      ? null
+      : (index.get(`${row.holderKey}\n${row.titleKey}\n${numberKey}`) ?? null);
+};
+
+const matchNumber: MatchingRule = (unclaimed, claimed) => {
+  const index: Index = new Map();
+  unclaimed.forEach((stored) =>
+    stored.numberKeys.forEach((key) => addToIndex(index, `${stored.holderKey}\n${key}`, stored)),
+  );
+  return ({ latestRow, numberKey }) =>
+    takeUnclaimed(index, `${latestRow.holderKey}\n${numberKey}`, claimed);
+};
+
+/** Recognizes a row without a number among several credentials of its title. */
+const matchTitleAndDetails: MatchingRule = (unclaimed, claimed) => {
+  const index: Index = new Map();
+  unclaimed.forEach((stored) => {
+    const key = `${stored.holderKey}\n${stored.titleKey}\n${stored.issuerKey}\n${stored.expiryKey}`;
+    const mask = getMask(stored);
+    addToIndex(index, `${key}\n${mask}`, stored);
+    if (mask !== '') addToIndex(index, `${key}\n${ANY_NUMBER}`, stored);
+  });
+  return ({ latestRow: row, numberKey }) => {
+    if (numberKey !== '') return null;
+    const key = `${row.holderKey}\n${row.titleKey}\n${row.issuerKey}\n${getRowExpiryKey(row)}`;
+    const take = (mask: string): StoredCredential | null =>
+      takeUnclaimed(index, `${key}\n${mask}`, claimed);
+    return row.maskedIdentifier === null
+      ? (take('') ?? take(ANY_NUMBER))
+      : (take(row.maskedIdentifier) ?? take(''));
+  };
+};
+
+/** False when a number or an issuer shows that the two are different credentials. */
+function isCompatible({ latestRow: row, numberKey }: RowGroup, stored: StoredCredential): boolean {
+  if (row.issuerKey !== '' && stored.issuerKey !== '' && row.issuerKey !== stored.issuerKey) {
+    return false;
+  }
+  if (stored.credential.identifier === null) return true;
+  return numberKey === '' && (row.maskedIdentifier ?? getMask(stored)) === getMask(stored);
+}
+
+/** Returns null where several credentials fit, because renewing the wrong one would hide it. */
+function selectByTitle(group: RowGroup, candidates: StoredCredential[]): StoredCredential | null {
+  const compatible = candidates.filter((stored) => isCompatible(group, stored));
+  const active = compatible.filter((stored) => !stored.isArchived);
+  const rowExpiryKey = getRowExpiryKey(group.latestRow);
+  const isUnambiguous = active.length <= 1 || rowExpiryKey === PLACEHOLDER_EXPIRY_KEY;
+  return (
+    active.find((stored) => stored.expiryKey === rowExpiryKey) ??
+    active.find((stored) => stored.expiryKey === PLACEHOLDER_EXPIRY_KEY) ??
+    (isUnambiguous ? (active[0] ?? compatible[0]) : null) ??
+    null
+  );
+}
+
+function createTitleRule(renewalTargets: ReadonlyMap<number, string> | undefined): MatchingRule {
+  return (unclaimed, claimed) => {
+    const index: Index = new Map();
+    const isPlaceholder = (stored: StoredCredential): boolean =>
+      stored.expiryKey === PLACEHOLDER_EXPIRY_KEY;
+    // Placeholders go last, which keeps them among the candidates of a long list.
+    [
+      ...unclaimed.filter((item) => !isPlaceholder(item)),
+      ...unclaimed.filter(isPlaceholder),
+    ].forEach((stored) => addToIndex(index, `${stored.holderKey}\n${stored.titleKey}`, stored));
+    return (group) => {
+      const row = group.latestRow;
+      const entries = index.get(`${row.holderKey}\n${row.titleKey}`);
+      if (!entries) return null;
+      const candidates = entries
+        .slice(-MAX_TITLE_CANDIDATE_COUNT)
+        .filter((item) => !claimed.has(item));
+      const match = selectByTitle(group, candidates);
+      if (match) {
+        entries.splice(entries.lastIndexOf(match), 1);
+        return match;
+      }
+      group.alternatives = candidates.filter((stored) => !stored.isArchived);
+      const chosenId = renewalTargets?.get(row.id);
+      return group.alternatives.find(({ credential }) => credential.id === chosenId) ?? null;
+    };
+  };
+}
+
+/**
+ * Sets the `target` of each group. Each rule runs over the whole file before the next, so that a
+ * weak match never takes a credential that another row matches exactly.
+ */
+export function assignTargets(
+  groups: readonly RowGroup[],
+  storedCredentials: readonly StoredCredential[],
+  renewalTargets: ReadonlyMap<number, string> | undefined,
+): void {
+  const rules = [
+    matchNumberAndTitle,
+    matchNumber,
+    matchTitleAndDetails,
+    createTitleRule(renewalTargets),
+  ];
+  const claimed = new Set<StoredCredential>();
+  let openGroups = groups;
+  for (const rule of rules) {
+    const unclaimed = storedCredentials.filter((stored) => !claimed.has(stored));
+    if (unclaimed.length === 0 || openGroups.length === 0) return;
+    const findTarget = rule(unclaimed, claimed);
+    openGroups = openGroups.filter((group) => {
+      group.target = findTarget(group);
+      if (group.target) claimed.add(group.target);
+      return group.target === null;
+    });
+  }
+}

@@ -1,0 +1,66 @@
+import { MAX_TEXT_LENGTHS } from '../record/limits';
+import { formatNumber } from '../text/formatCount';
+import { normalizeText } from '../text/normalizeText';
+import { cleanLine, cleanText, isNoValueText } from './cellText';
+
+export interface TextReading {
+  text: string;
+  /** The normalized text, for comparison. */
+  key: string;
+  errorMessage: string | null;
+}
+
+export interface IdentifierReading {
+  identifier: string | null;
+  maskedIdentifier: string | null;
+  errorMessage: string | null;
+}
+
+const FIELD_NAMES = {
+  name: 'holder’s name',
+  roleLabel: 'role',
+  title: 'title',
+  issuer: 'issuer',
+  identifier: 'number',
+  notes: 'note',
+};
+type TextField = keyof typeof FIELD_NAMES;
+
+/** Words and hyphens that end in a digit: nothing to clean, and no mask or exponent. */
+const PLAIN_IDENTIFIER = /^\w[\w-]*\d$/;
+const MASKED_IDENTIFIER = /^(•|\*{3})/;
+/** `1.23457E+11`: a spreadsheet app dropped the digits of a long number. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
+
+function checkLength(text: string, field: TextField): string | null {
+  const maxLength = MAX_TEXT_LENGTHS[field];
+  if (text.length <= maxLength) return null;
+  return `The ${FIELD_NAMES[field]} is longer than ${formatNumber(maxLength)} characters`;
+}
+
+export function readText(cell: string, field: Exclude<TextField, 'identifier'>): TextReading {
+  if (field === 'notes') {
+    const text = cleanText(cell);
+    return { text, key: '', errorMessage: checkLength(text, field) };
+  }
+  const line = cleanLine(cell);
+  const text = field === 'issuer' && isNoValueText(line) ? '' : line;
+  return { text, key: normalizeText(text), errorMessage: checkLength(text, field) };
+}
+
+export function readIdentifier(cell: string): IdentifierReading {
+  if (cell === '') return { identifier: null, maskedIdentifier: null, errorMessage: null };
+  // Numbers do not repeat, so they cannot be cached. Most need none of the checks below.
+  if (cell.length <= MAX_TEXT_LENGTHS.identifier && PLAIN_IDENTIFIER.test(cell)) {
+    return { identifier: cell, maskedIdentifier: null, errorMessage: null };
+  }
+  const text = cleanLine(cell);
+  const isMasked = MASKED_IDENTIFIER.test(text);
+  return {
+    identifier: isMasked || isNoValueText(text) ? null : text,
+    maskedIdentifier: isMasked ? text : null,
+    errorMessage: SCIENTIFIC_NOTATION.test(text)
+      ? 'The spreadsheet shortened the number (it shows “E+”). Format that column as text and enter it again'
+      : checkLength(text, 'identifier'),
+  };
+}

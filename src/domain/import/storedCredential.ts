@@ -1,0 +1,74 @@
+import { getRedactedTitle, listIdentifiers } from '../credential/identifierMasking';
+import { getCurrentPeriod, getPeriods } from '../record/accessors';
+import { listEntries } from '../record/shardedCollection';
+import type { Credential, Holder, Period, Records } from '../record/types';
+import { createCachedNormalizer, normalizeText } from '../text/normalizeText';
+import type { ImportRow } from './types';
+
+/** A credential in the records, with the keys that rows are matched by. */
+export interface StoredCredential {
+  credential: Credential;
+  periods: readonly Period[];
+  holderKey: string;
+  titleKey: string;
+  issuerKey: string;
+  /** The current number first, then the earlier ones. */
+  numberKeys: readonly string[];
+  expiryKey: string;
+  isArchived: boolean;
+}
+
+/** Expiry keys sort as strings: no period, then no expiry, then the dates. */
+export const PLACEHOLDER_EXPIRY_KEY = '';
+// Below every date, so that an empty cell can never end a dated credential's reminders.
+const NO_EXPIRY_KEY = '0';
+
+export function getRowExpiryKey({ isPlaceholder, dates }: ImportRow): string {
+  return isPlaceholder ? PLACEHOLDER_EXPIRY_KEY : (dates.expiryDate ?? NO_EXPIRY_KEY);
+}
+
+/** `AB-123 45` and `ab12345` are the same number. */
+export function toNumberKey(identifier: string): string {
+  return identifier.replace(/[\s\-‐-―._/]+/g, '').toLowerCase() || identifier;
+}
+
+/** Keyed by normalized name. Of two holders with one name, an active one is preferred. */
+export function indexHoldersByName(records: Records): Map<string, Holder> {
+  const holders = new Map<string, Holder>();
+  for (const holder of listEntries(records.holders)) {
+    const key = normalizeText(holder.name);
+    if (holders.get(key)?.archived !== false) holders.set(key, holder);
+  }
+  return holders;
+}
+
+/** Archived credentials come first, so that an active one replaces them in an index. */
+export function listStoredCredentials(
+  records: Records,
+  hasMaskedTitles: boolean,
+): StoredCredential[] {
+  const normalize = createCachedNormalizer();
+  const holders = new Map(listEntries(records.holders).map((holder) => [holder.id, holder]));
+  const archived: StoredCredential[] = [];
+  const active: StoredCredential[] = [];
+  listEntries(records.credentials).forEach((credential) => {
+    const holder = holders.get(credential.holderId);
+    if (!holder) return;
+    const periods = getPeriods(records, credential.id);
+    const period = getCurrentPeriod(periods);
+    const isArchived = credential.archived || holder.archived;
+    // A masked export also masks a number inside a title.
+    const title = hasMaskedTitles ? getRedactedTitle(credential, periods) : credential.title;
+    (isArchived ? archived : active).push({
+      credential,
+      periods,
+      holderKey: normalize(holder.name),
+      titleKey: normalize(title),
+      issuerKey: normalize(credential.issuer ?? ''),
+      numberKeys: listIdentifiers(credential, periods).map(toNumberKey),
+      expiryKey: period ? (period.expiryDate ?? NO_EXPIRY_KEY) : PLACEHOLDER_EXPIRY_KEY,
+      isArchived,
+    });
+  });
+  return archived.concat(active);
+}

@@ -1,0 +1,99 @@
+import { FileTooLargeError } from '../../api/FileTooLargeError';
+import type { PickedFile } from '../../api/FilePicker';
+import { UserFacingError } from '../../domain/error/UserFacingError';
+import { createRowWriter } from '../../domain/import/createRowWriter';
+import { MAX_FILE_BYTE_COUNT } from '../../domain/import/limits';
+import { planImport, type ImportPlan, type ImportRequest } from '../../domain/import/planImport';
+import { readSpreadsheet } from '../../domain/import/readSpreadsheet';
+import type { Worksheet } from '../../domain/import/types';
+import { hasPortableChange, type PortableRecords } from '../../domain/record/records';
+import { getEntry, listKeyedEntries } from '../../domain/record/shardedCollection';
+import { commitChange } from '../commitChange';
+import { selectRecords } from '../selectors';
+import type { AppThunk, RootState } from '../types';
+import { yieldToUi } from '../yieldToUi';
+
+const ROWS_PER_BATCH = 500;
+
+export interface CompletedImport extends Omit<ImportPlan, 'plannedRows'> {
+  recordsBefore: PortableRecords;
+  recordsAfter: PortableRecords;
+}
+
+export interface ImportMonitor {
+  onProgress?(fraction: number): void;
+  /** Checked between batches. */
+  isCancelled?(): boolean;
+}
+
+class ImportCancelledError extends Error {}
+
+/** Reads the picked file, then deletes the app's copy of it. */
+export function readPickedSpreadsheet({ path }: PickedFile): AppThunk<Worksheet[]> {
+  return async (_dispatch, _getState, { services: { fileStore } }) => {
+    try {
+      if ((await fileStore.getFileSize(path)) > MAX_FILE_BYTE_COUNT) {
+        throw new FileTooLargeError(MAX_FILE_BYTE_COUNT);
+      }
+      const bytes = await fileStore.readBytes(path);
+      await yieldToUi();
+      return await readSpreadsheet(bytes);
+    } finally {
+      // A copy that stays is deleted with the temporary directory at the next launch.
+      await Promise.allSettled([fileStore.deletePath(path)]);
+    }
+  };
+}
+
+/** Writes all rows or none. Resolves with null when `monitor` cancels it. */
+export function commitImport(
+  request: ImportRequest,
+  monitor: ImportMonitor = {},
+): AppThunk<CompletedImport | null> {
+  const commit = commitChange({
+    async apply(draft) {
+      const recordsBefore = draft.records;
+      // Planned again, because the records can have changed since the preview.
+      const { plannedRows, ...counts } = planImport(request, recordsBefore);
+      const writeRow = createRowWriter(draft);
+      for (let startIndex = 0; startIndex < plannedRows.length; startIndex += ROWS_PER_BATCH) {
+        plannedRows.slice(startIndex, startIndex + ROWS_PER_BATCH).forEach(writeRow);
+        monitor.onProgress?.(Math.min(1, (startIndex + ROWS_PER_BATCH) / plannedRows.length));
+        await yieldToUi();
+        if (monitor.isCancelled?.()) throw new ImportCancelledError();
+      }
+      return { ...counts, recordsBefore, recordsAfter: draft.records };
+    },
+  });
+  return async (dispatch) => {
+    try {
+      return await dispatch(commit);
+    } catch (error) {
+      if (error instanceof ImportCancelledError) return null;
+      throw error;
+    }
+  };
+}
+
+export function selectCanUndoImport(state: RootState, completed: CompletedImport): boolean {
+  return !hasPortableChange(completed.recordsAfter, selectRecords(state));
+}
+
+export function undoImport({ recordsBefore, recordsAfter }: CompletedImport): AppThunk {
+  return commitChange({
+    isLimitExempt: true,
+    apply(draft) {
+      if (hasPortableChange(recordsAfter, draft.records)) {
+        throw new UserFacingError(
+          'The import can’t be undone, because something changed after it.',
+        );
+      }
+      draft.replacePortableRecords(recordsBefore);
+      for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
+        if (!getEntry(recordsBefore.credentials, credentialId)) {
+          draft.remove('plannerUnlocks', credentialId);
+        }
+      }
+    },
+  });
+}
