@@ -93,3 +93,8 @@ const DARK_THEME: Theme = { colors: DARK_COLORS, isDark: true };
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
+
+/** The credential card is navy in both themes, so a state drawn on it takes its dark colour. */
+export function getOnCardStateColor(state: CredentialState): string {
+  return DARK_COLORS.tone[state].chart;
+}
