@@ -84,3 +84,10 @@ export const selectCredentialRow = createAppSelector(
       (row) => row.credential.id === credentialId,
     ),
 );
+
+const NO_ROWS: readonly CredentialRow[] = [];
+
+/** Archived rows included, riskiest first. */
+export function selectHolderRows(state: RootState, holderId: string): readonly CredentialRow[] {
+  return selectRowsByHolder(state).get(holderId) ?? NO_ROWS;
+}
