@@ -1,0 +1,16 @@
+import type { FileStore } from '../../api/FileStore';
+import { DiskFullError } from '../../domain/error/DiskFullError';
+import { formatByteCount } from '../../domain/text/formatByteCount';
+
+export async function assertFreeSpace(fileStore: FileStore, byteCount: number): Promise<void> {
+  const missingByteCount = byteCount - (await fileStore.getFreeByteCount());
+  if (missingByteCount <= 0) return;
+  const error = new DiskFullError();
+  error.message = `This device is out of storage. Free up ${formatByteCount(missingByteCount)} and try again.`;
+  throw error;
+}
+
+/** Never rejects: what remains in the temporary directory is deleted at the next launch. */
+export function deleteTemporaryPath(fileStore: FileStore, path: string): Promise<void> {
+  return fileStore.deletePath(path).catch(() => undefined);
+}
