@@ -1,9 +1,9 @@
 import type { ExportedHolder } from '../exportContent';
 import {
-  BADGE_HEIGHT,
   BLOCK_GAP,
   COLUMN_HEADINGS_HEIGHT,
   FOOTER_PADDING,
+  MIN_CELL_HEIGHT,
   PAGE_MARGIN,
   PAGE_NUMBER_WIDTH,
   ROW_BORDER,
@@ -11,10 +11,11 @@ import {
   TEXT_STYLES,
   TILES_HEIGHT,
   TITLE_HEIGHT,
+  type ColumnName,
   type ReportLayout,
   type TextStyleName,
 } from './reportLayout';
-import type { Paragraph, ReportRow, TextColumnName } from './reportRows';
+import type { Paragraph, ReportRow } from './reportRows';
 import { describeHolder, type ReportSummary } from './reportSummary';
 import { estimateTextHeight } from './textMeasurement';
 
@@ -26,7 +27,6 @@ export interface ReportTable {
 }
 export type ReportPage = ReportTable[];
 
-const TEXT_COLUMN_NAMES: TextColumnName[] = ['credential', 'number', 'expires', 'evidence'];
 const ROW_FRAME_HEIGHT = 2 * ROW_PADDING + ROW_BORDER;
 const MAX_EVIDENCE_HEIGHT = 400;
 
@@ -56,7 +56,7 @@ export class ReportPaginator {
   /** Call in order of holder. `row` is null for a holder without credentials. */
   addRow(holder: ExportedHolder, row: ReportRow | null): void {
     if (row === null) {
-      this.startTable(holder, ROW_FRAME_HEIGHT + BADGE_HEIGHT);
+      this.startTable(holder, ROW_FRAME_HEIGHT + MIN_CELL_HEIGHT);
       return;
     }
     for (const part of this.splitRow(row)) {
@@ -93,32 +93,39 @@ export class ReportPaginator {
 
   /** A credential can have any amount of evidence, so a long list continues in further rows. */
   private splitRow(row: ReportRow): ReportRow[] {
-    let evidence: Paragraph[] = [];
-    let height = 0;
+    if (row.evidence.length === 1) return [row];
+    const continuedTitle: Paragraph[] = [
+      ...row.credential.slice(0, 1),
+      { style: 'caption', text: 'Evidence continued' },
+    ];
+    let evidence: Paragraph[][] = [];
+    let evidenceHeight = 0;
     const parts = [{ ...row, evidence }];
-    for (const paragraph of row.evidence) {
-      const paragraphHeight = this.measureCell([paragraph], 'evidence');
-      if (height > 0 && height + paragraphHeight > MAX_EVIDENCE_HEIGHT) {
+    for (const paragraphs of row.evidence) {
+      const height = this.measureCell(paragraphs, 'evidence');
+      if (evidence.length > 0 && evidenceHeight + height > MAX_EVIDENCE_HEIGHT) {
         evidence = [];
-        height = 0;
-        const credential: Paragraph[] = [
-          ...row.credential.slice(0, 1),
-          { style: 'caption', text: 'Evidence continued' },
-        ];
-        parts.push({ ...row, credential, evidence });
+        evidenceHeight = 0;
+        parts.push({ ...row, credential: continuedTitle, evidence });
       }
-      evidence.push(paragraph);
-      height += paragraphHeight;
+      evidence.push(paragraphs);
+      evidenceHeight += height;
     }
     return parts;
   }
 
   private measureRow(row: ReportRow): number {
-    const cellHeights = TEXT_COLUMN_NAMES.map((name) => this.measureCell(row[name], name));
-    return ROW_FRAME_HEIGHT + Math.max(BADGE_HEIGHT, ...cellHeights);
+    const cellHeight = Math.max(
+      MIN_CELL_HEIGHT,
+      this.measureCell(row.credential, 'credential'),
+      this.measureCell(row.number, 'number'),
+      this.measureCell(row.expires, 'expires'),
+      this.measureCell(row.evidence.flat(), 'evidence'),
+    );
+    return ROW_FRAME_HEIGHT + cellHeight;
   }
 
-  private measureCell(paragraphs: readonly Paragraph[], columnName: TextColumnName): number {
+  private measureCell(paragraphs: readonly Paragraph[], columnName: ColumnName): number {
     const width = this.layout.columnWidths[columnName];
     return paragraphs.reduce(
       (sum, { text, style }) => sum + this.measureText(text, style, width),

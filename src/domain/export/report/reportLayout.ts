@@ -6,13 +6,13 @@ export const PAGE_MARGIN = 52;
 export const CELL_GAP = 10;
 export const ROW_PADDING = 6;
 export const ROW_BORDER = 1;
-export const BADGE_HEIGHT = 24;
+export const MIN_CELL_HEIGHT = 32;
 export const TITLE_HEIGHT = 38;
 export const TILES_HEIGHT = 72;
 export const BLOCK_GAP = 20;
 export const COLUMN_HEADINGS_HEIGHT = 32;
 export const FOOTER_PADDING = 10;
-export const PAGE_NUMBER_WIDTH = 120;
+export const PAGE_NUMBER_WIDTH = 88;
 
 const PIXELS_PER_POINT = 4 / 3;
 /** A page box of the full height rounds up in the web view and adds a blank page. */

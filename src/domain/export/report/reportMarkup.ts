@@ -44,7 +44,7 @@ function renderCell(paragraphs: readonly Paragraph[]): string {
 
 function renderRow({ credential, number, expires, state, evidence }: ReportRow): string {
   const badge = `<div><p class="badge ${state}">${renderStateLabel(state)}</p></div>`;
-  return `<div class="row">${renderCell(credential)}${renderCell(number)}${renderCell(expires)}${badge}${renderCell(evidence)}</div>`;
+  return `<div class="row">${renderCell(credential)}${renderCell(number)}${renderCell(expires)}${badge}${renderCell(evidence.flat())}</div>`;
 }
 
 function renderTable({ heading, details, rows }: ReportTable): string {

@@ -9,15 +9,21 @@ import type { Evidence } from '../../record/types';
 import { joinDetails } from '../../text/joinDetails';
 import { cacheByText } from '../cacheByText';
 import type { ExportContent } from '../exportContent';
-import type { ColumnName, TextStyleName } from './reportLayout';
+import type { TextStyleName } from './reportLayout';
 
 export interface Paragraph {
   style: TextStyleName;
   text: string;
 }
 
-export type TextColumnName = Exclude<ColumnName, 'state'>;
-export type ReportRow = Record<TextColumnName, Paragraph[]> & { state: CredentialState };
+export interface ReportRow {
+  credential: Paragraph[];
+  number: Paragraph[];
+  expires: Paragraph[];
+  state: CredentialState;
+  /** The paragraphs of each piece of evidence. */
+  evidence: Paragraph[][];
+}
 
 const EMPTY_CELL = '—';
 
@@ -64,12 +70,12 @@ export function createRowFormatter(
     );
   }
 
-  function describeAllEvidence(row: CredentialRow): Paragraph[] {
+  function describeAllEvidence(row: CredentialRow): Paragraph[][] {
     if (row.evidence.length > 0) {
-      return listCurrentEvidence(row.evidence).flatMap((item) => describeEvidence(item, row));
+      return listCurrentEvidence(row.evidence).map((item) => describeEvidence(item, row));
     }
     const isRequired = row.requirement?.evidenceRequired;
-    return toParagraphs('body', isRequired ? 'Required, none added' : EMPTY_CELL);
+    return [toParagraphs('body', isRequired ? 'Required, none added' : EMPTY_CELL)];
   }
 
   return (row) => {

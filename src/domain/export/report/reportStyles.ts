@@ -1,10 +1,10 @@
 import {
-  BADGE_HEIGHT,
   BLOCK_GAP,
   CELL_GAP,
   COLUMN_HEADINGS_HEIGHT,
   COLUMN_NAMES,
   FOOTER_PADDING,
+  MIN_CELL_HEIGHT,
   PAGE_MARGIN,
   PAGE_NUMBER_WIDTH,
   ROW_BORDER,
@@ -61,17 +61,18 @@ h1 { font-size: 28px; line-height: 34px; letter-spacing: -0.6px; }
 .count { font-size: 26px; line-height: 31px; font-weight: 700; }
 .label, .badge { display: flex; align-items: center; gap: 5px; font-weight: 600; white-space: nowrap; }
 .label { font-size: 13px; line-height: 19px; }
-.badge { width: max-content; height: ${BADGE_HEIGHT}px; padding: 0 9px 0 7px; border-radius: 12px; font-size: 12px; }
+.badge { width: max-content; height: 24px; padding: 0 9px 0 7px; border-radius: 12px; font-size: 12px; }
 .holder { display: flex; gap: ${CELL_GAP}px; padding-top: ${BLOCK_GAP}px; }
 .holder > * { width: ${layout.holderCellWidth}px; }
 .holderDetails { text-align: right; }
 .row {
-  display: flex; align-items: center; gap: ${CELL_GAP}px; padding: ${ROW_PADDING}px 0;
+  display: flex; align-items: flex-start; gap: ${CELL_GAP}px; padding: ${ROW_PADDING}px 0;
   border-bottom: ${ROW_BORDER}px solid #E4E2DB; page-break-inside: avoid;
 }
 .row > * { flex: none; }
+.row > div { display: flex; flex-direction: column; justify-content: center; min-height: ${MIN_CELL_HEIGHT}px; }
 .row.headings { align-items: flex-end; height: ${COLUMN_HEADINGS_HEIGHT}px; border-color: #141C2B; font-size: 11px; line-height: 15px; font-weight: 600; }
-.row > .empty { width: 100%; line-height: ${BADGE_HEIGHT}px; }
+.row > .empty { width: 100%; line-height: ${MIN_CELL_HEIGHT}px; }
 .tables { flex: 1 0 auto; padding-bottom: ${FOOTER_PADDING - ROW_BORDER}px; }
 .footer { display: flex; align-items: flex-end; padding-top: ${FOOTER_PADDING}px; border-top: ${ROW_BORDER}px solid #E4E2DB; }
 .notes { flex: 1; }
