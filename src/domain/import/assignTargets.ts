@@ -125,7 +125,10 @@ function createTitleRule(renewalTargets: ReadonlyMap<number, string> | undefined
         entries.splice(entries.lastIndexOf(match), 1);
         return match;
       }
-      group.alternatives = candidates.filter((stored) => !stored.isArchived);
+      const expiryKey = getRowExpiryKey(row);
+      group.alternatives = candidates.filter(
+        (item) => !item.isArchived && item.expiryKey < expiryKey,
+      );
       const chosenId = renewalTargets?.get(row.id);
       return group.alternatives.find(({ credential }) => credential.id === chosenId) ?? null;
     };

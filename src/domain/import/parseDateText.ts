@@ -30,8 +30,8 @@ const EPOCH_SERIAL = 25_569;
 const MAX_TEXT_LENGTH = 100;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
     ' ',
   );
 
@@ -110,7 +110,7 @@ function parseParts(parts: readonly string[]): ParsedDate {
   if (first === undefined || words.length > 1 || parts.length > 3) return createInvalid('notDate');
 
   if (word !== undefined) {
-    const month = MONTH_NAMES.findIndex((name) => name.startsWith(word)) + 1;
+    const month = MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(word)) + 1;
     if (month === 0 || word.length < 3) return createInvalid('notDate');
     if (second === undefined) return parseMonth(first, month);
     return first.length === 4
