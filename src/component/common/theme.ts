@@ -31,7 +31,7 @@ const LIGHT_COLORS = {
 
 export type Colors = typeof LIGHT_COLORS;
 
-export const DARK_COLORS: Colors = {
+const DARK_COLORS: Colors = {
   background: '#0D121C',
   surface: '#171E2C',
   surfaceMuted: '#222B3C',

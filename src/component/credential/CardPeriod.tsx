@@ -10,7 +10,7 @@ import type { Period } from '../../domain/record/types';
 import { selectCurrentDate } from '../../store/selectors';
 import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
-import { DARK_COLORS, spacing, useTheme } from '../common/theme';
+import { getOnCardStateColor, spacing, useTheme } from '../common/theme';
 import { useAppSelector } from '../hook/storeHooks';
 
 function describeCountdown(period: Period | null, currentDate: CalendarDate): [string, string] {
@@ -44,8 +44,7 @@ export function CardPeriod(props: { period: Period; state: CredentialState }): R
       {elapsedFraction !== null && (
         <ProgressBar
           fraction={elapsedFraction}
-          // The card is dark in both themes.
-          color={DARK_COLORS.tone[props.state].chart}
+          color={getOnCardStateColor(props.state)}
           trackColor={colors.onCardMuted}
         />
       )}

@@ -120,7 +120,7 @@ function RenewalForm({ row, credentialId, onClose }: Props & { row: CredentialRo
             <ListRow
               icon={Hash}
               title="New issuer or number"
-              subtitle="Optional · the old ones stay in the history"
+              subtitle="Optional · the old ones are kept"
               onPress={() => setAreIssuerFieldsShown(true)}
             />
           )}

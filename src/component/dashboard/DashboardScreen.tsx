@@ -1,7 +1,7 @@
 import IdCard from 'lucide-react-native/icons/id-card';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { filterRows, NO_FILTER, type QueueFilter } from '../../domain/dashboard/filterRows';
 import { selectStateCounts } from '../../store/dashboard/dashboardSelectors';
@@ -37,8 +37,8 @@ export function DashboardScreen(props: Props): ReactElement {
   const holderCount = useAppSelector(selectHolders).length;
   const [filter, setFilter] = useState(NO_FILTER);
   const [isSearching, setIsSearching] = useState(false);
-  const deferredFilter = useDeferredValue(filter);
-  const rows = useMemo(() => filterRows(rankedRows, deferredFilter), [rankedRows, deferredFilter]);
+  // Not deferred: FlashList changes its layout while rendering, so an interrupted render breaks it.
+  const rows = useMemo(() => filterRows(rankedRows, filter), [rankedRows, filter]);
 
   function changeFilter(fields: Partial<QueueFilter>): void {
     setFilter((previous) => ({ ...previous, ...fields }));
@@ -125,7 +125,7 @@ export function DashboardScreen(props: Props): ReactElement {
       }
     >
       <CredentialList
-        scrollResetKey={isSearching ? deferredFilter : null}
+        scrollResetKey={isSearching ? filter : null}
         rows={rows}
         header={isSearching ? <FilterChips filter={filter} onChange={changeFilter} /> : overview}
         emptyContent={emptyContent}
