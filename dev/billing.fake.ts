@@ -53,7 +53,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       await connectToStore();
       return [
         createPackage('monthly', '$4.99', billing.isTrialEligible),
-        createPackage('annual', '$39.99', billing.isTrialEligible),
+        createPackage('annual', '$39.99', false),
       ];
     },
 

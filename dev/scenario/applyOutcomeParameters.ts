@@ -1,3 +1,4 @@
+import { createPromotionAdGate } from '../../src/api/promotionAdGate';
 import { SCHEMA_VERSION, SCHEMA_VERSION_KEY } from '../../src/api/repository/storageKeys';
 import type { FakeServices } from '../createFakeServices';
 
@@ -8,6 +9,7 @@ const OUTCOMES: Record<string, Outcomes> = {
   billing: {
     pro: ({ billing }) => (billing.isPro = true),
     expired: ({ billing }) => Object.assign(billing, { isPro: false, isTrialEligible: false }),
+    noTrial: ({ billing }) => (billing.isTrialEligible = false),
     offline: ({ billing }) => (billing.connection = 'offline'),
     unresponsive: ({ billing }) => (billing.connection = 'unresponsive'),
     pending: ({ billing }) => (billing.purchaseOutcome = 'pending'),
@@ -15,6 +17,7 @@ const OUTCOMES: Record<string, Outcomes> = {
     refused: ({ billing }) => (billing.purchaseOutcome = 'refused'),
   },
   ad: {
+    earned: ({ adGate }) => (adGate.outcome = 'earned'),
     dismissed: ({ adGate }) => (adGate.outcome = 'dismissed'),
     failsToLoad: ({ adGate }) => (adGate.outcome = 'failsToLoad'),
     neverLoads: ({ adGate }) => (adGate.outcome = 'neverLoads'),
@@ -36,6 +39,9 @@ const OUTCOMES: Record<string, Outcomes> = {
 };
 
 export function applyOutcomeParameters(services: FakeServices, parameters: URLSearchParams): void {
+  // Without `ad`, the preview shows the promotion that the release shows.
+  if (!parameters.has('ad')) Object.assign(services, { adGate: createPromotionAdGate() });
+
   for (const [name, outcomes] of Object.entries(OUTCOMES)) {
     const value = parameters.get(name);
     if (value === null) continue;

@@ -1,54 +1,38 @@
 import type { AdGate, AdOutcome } from './AdGate';
 import type { Unsubscribe } from './Unsubscribe';
 
-/** A `show` call that has no outcome yet. */
-export interface PromotionRequest {
-  complete(outcome: AdOutcome): void;
-}
+type PresentPromotion = () => Promise<AdOutcome>;
 
-/** An `AdGate` whose ad is the bundled promotion of Pro, which `PromotionHost` renders. */
-export interface PromotionAdGate extends AdGate {
-  getPendingRequest(): PromotionRequest | null;
-  /** Reports each change of the pending request. */
-  subscribe(listener: () => void): Unsubscribe;
+/** An `AdGate` whose ad is the bundled promotion of Pro. `PromotionHost` is its presenter. */
+interface PromotionAdGate extends AdGate {
+  registerPresenter(presentPromotion: PresentPromotion): Unsubscribe;
 }
 
 export function isPromotionAdGate(adGate: AdGate): adGate is PromotionAdGate {
-  return 'getPendingRequest' in adGate;
+  return 'registerPresenter' in adGate;
 }
 
 export function createPromotionAdGate(): PromotionAdGate {
-  const listeners = new Set<() => void>();
-  let pendingRequest: PromotionRequest | null = null;
+  let presenter: PresentPromotion | null = null;
 
-  function setPendingRequest(request: PromotionRequest | null): void {
-    pendingRequest = request;
-    listeners.forEach((listener) => listener());
+  function requirePresenter(): PresentPromotion {
+    if (presenter === null) throw new Error('The promotion requires a mounted PromotionHost.');
+    return presenter;
   }
 
   return {
-    getPendingRequest: () => pendingRequest,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+    registerPresenter(presentPromotion) {
+      presenter = presentPromotion;
+      return () => {
+        if (presenter === presentPromotion) presenter = null;
+      };
     },
-
     async load() {
-      if (listeners.size === 0) throw new Error('load() requires a mounted PromotionHost.');
+      requirePresenter();
     },
-
-    show() {
-      if (pendingRequest) return Promise.reject(new Error('show() is already in progress.'));
-      return new Promise((resolve) => {
-        const request: PromotionRequest = {
-          complete(outcome) {
-            if (pendingRequest === request) setPendingRequest(null);
-            resolve(outcome);
-          },
-        };
-        setPendingRequest(request);
-      });
+    async show() {
+      const presentPromotion = requirePresenter();
+      return presentPromotion();
     },
   };
 }

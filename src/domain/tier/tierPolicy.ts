@@ -3,6 +3,7 @@ import { UserFacingError } from '../error/UserFacingError';
 import { MAX_CREDENTIAL_COUNT } from '../record/limits';
 import {
   countEntries,
+  getEntry,
   getShard,
   listChangedShardIndexes,
   type ShardedCollection,
@@ -24,6 +25,10 @@ export function assertFeatureAllowed(records: Records, feature: ProFeature): voi
 
 export function canAddHolder(records: Records): boolean {
   return hasProFeatures(records) || countEntries(records.holders) < FREE_HOLDER_LIMIT;
+}
+
+export function canUsePlanner(records: Records, credentialId: string): boolean {
+  return hasProFeatures(records) || getEntry(records.plannerUnlocks, credentialId) !== undefined;
 }
 
 function growsPastLimit(
