@@ -16,7 +16,7 @@ export function BackupResult({ backup }: { backup: SavedBackup }): ReactNode {
       icon={CircleCheck}
       iconTone="ready"
       title="Backup saved"
-      message="Keep it somewhere other than this device, such as a cloud drive or your computer."
+      message="Keep it away from this device, on a cloud drive or a computer."
     >
       <ListGroup>
         <ListRow

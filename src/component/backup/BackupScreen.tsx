@@ -77,7 +77,7 @@ export function BackupScreen({ onBack }: { onBack(): void }): ReactNode {
       }
     >
       <EncryptionFields form={form} onSubmit={submit} />
-      <Section title="One file, with all history and every version">
+      <Section title="What goes in the backup">
         <RecordSummaryList summary={summary} />
       </Section>
     </Screen>

@@ -42,9 +42,9 @@ export function RecoveryScreen({ isStoreAbsent }: { isStoreAbsent: boolean }): R
   function retry(): Promise<void> {
     return task.run(async () => {
       await dispatch(openRecords());
-      if (store.getState().storage.status === 'ready') return;
+      const { status } = store.getState().storage;
       setAttemptCount(attemptCount + 1);
-      if (!isStoreAbsent) throw new UserFacingError(RETRY_FAILED_MESSAGE);
+      if (status === 'unreadable') throw new UserFacingError(RETRY_FAILED_MESSAGE);
     }, RETRY_FAILED_MESSAGE);
   }
 
