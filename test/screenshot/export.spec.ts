@@ -86,5 +86,6 @@ test('locked on the free tier', async ({ page, openApp, capture }) => {
 test('without holders', async ({ page, openApp, capture }) => {
   await openApp({ billing: 'pro' });
   await openExport(page);
+  await page.getByText('Nothing to export yet').waitFor();
   await capture('export-empty');
 });

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { filterSelectedHolders } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import { formatCount, formatNumber } from '../../domain/text/formatCount';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { selectActiveHolders, selectHolders, selectRowsByHolder } from '../../store/selectors';
 import { ListRow } from '../common/ListRow';
 import { useOverlay } from '../common/overlay/useOverlay';
@@ -30,7 +31,8 @@ export function ExportHoldersRow({ holderIds, onChange }: Props): ReactElement {
     [holders, rowsByHolder],
   );
   const holderCount = formatNumber(holders.length);
-  const countLabel = holderIds === null ? `All ${holderCount}` : `${holderCount} selected`;
+  const countLabel =
+    holderIds === null && holders.length > 1 ? `All ${holderCount}` : `${holderCount} selected`;
 
   async function chooseHolders(): Promise<void> {
     const chosenIds = await open<string[]>((close) => (
@@ -46,8 +48,11 @@ export function ExportHoldersRow({ holderIds, onChange }: Props): ReactElement {
   return (
     <ListRow
       title="Holders"
-      subtitle={formatCount(credentialCount, 'credential')}
-      value={holders.length === 1 ? holders[0]?.name : countLabel}
+      subtitle={joinDetails(
+        holders.length === 1 && holders[0]?.name,
+        formatCount(credentialCount, 'credential'),
+      )}
+      value={countLabel}
       onPress={chooseHolders}
     />
   );

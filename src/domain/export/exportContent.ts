@@ -28,6 +28,7 @@ export interface ExportContent {
   holders: readonly ExportedHolder[];
   /** In the order of `holders` and their rows. */
   credentials: readonly ExportedCredential[];
+  /** Zero unless the export covers every active holder. */
   omittedArchivedHolderCount: number;
   isMasked: boolean;
   currentDate: CalendarDate;
@@ -79,10 +80,13 @@ export function buildExportContent(sources: ExportSources, options: ExportOption
   }
 
   const holders = filterSelectedHolders(sources.holders, options.holderIds).map(toExportedHolder);
+  const exportedIds = new Set(holders.map(({ id }) => id));
+  const omittedHolders = sources.holders.filter(({ id }) => !exportedIds.has(id));
+  const hasEveryActiveHolder = omittedHolders.every((holder) => holder.archived);
   return {
     holders,
     credentials: holders.flatMap((holder) => holder.rows.map((row) => ({ holder, row }))),
-    omittedArchivedHolderCount: options.holderIds ? 0 : sources.holders.length - holders.length,
+    omittedArchivedHolderCount: hasEveryActiveHolder ? omittedHolders.length : 0,
     isMasked,
     currentDate,
     forecastDate: getForecastDate(options, currentDate),

@@ -111,6 +111,14 @@ test('states how much is archived', async () => {
   expect(text).toContain('Not shown: 1 archived holder and 1 archived credential.');
 });
 
+test('counts archived holders also when every active holder is selected by id', async () => {
+  const records = buildRecords({ holders: [{ name: 'Dana' }, { name: 'Omar', archived: true }] });
+  const holderIds = listEntries(records.holders).flatMap(({ id, archived }) =>
+    archived ? [] : id,
+  );
+  expect(await getReportText(records, { holderIds })).toContain('Not shown: 1 archived holder.');
+});
+
 test('an archived holder appears, marked, when selected', async () => {
   const records = buildRecords({
     holders: [{ name: 'Omar', archived: true, credentials: [LICENSE] }],
