@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { FileTooLargeError } from '../src/api/FileTooLargeError';
 import { buildPreview } from '../src/domain/import/buildPreview';
 import { describeMonthOnlyDates, describeQuestion } from '../src/domain/import/describeQuestion';
+import { findHeaderRow } from '../src/domain/import/findHeaderRow';
 import { MAX_FILE_BYTE_COUNT } from '../src/domain/import/limits';
 import { readSpreadsheet } from '../src/domain/import/readSpreadsheet';
 import type { ImportChoices } from '../src/domain/import/types';
@@ -45,6 +46,7 @@ async function printDryRun(): Promise<void> {
   }
   const worksheets = await readSpreadsheet(await readFile(filePath));
   const preview = buildPreview(worksheets, choices, EMPTY_RECORDS);
+  if (preview.filledRowCount === 0) throw new Error('This file has no rows below its header.');
 
   const questions = preview.openQuestions.map((question) => {
     const { title, detail } = describeQuestion(question);
@@ -53,9 +55,10 @@ async function printDryRun(): Promise<void> {
   if (preview.monthOnlyText !== null) {
     questions.push(`${describeMonthOnlyDates(preview.monthOnlyText)} Is that right?`);
   }
-  if (worksheets.length > 1) {
-    const names = worksheets.map(({ name }) => `“${name}”`);
-    questions.push(`Which sheet: ${names.join(' or ')}? This is ${names[preview.sheetIndex]}.`);
+  const dataSheets = worksheets.filter(({ rows }) => findHeaderRow(rows).roleCount > 0);
+  if (dataSheets.length > 1) {
+    const names = dataSheets.map(({ name }) => `“${name}”`).join(' or ');
+    questions.push(`Which sheet: ${names}? This is “${worksheets[preview.sheetIndex]?.name}”.`);
   }
   const rows = preview.rows.map(({ holderName, title, issuer, identifier, dates }) => ({
     holder: holderName,

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../date/types';
 import { cleanLine, getCell, isNoValueText, NO_COLUMN, quoteText } from './cellText';
-import { memoizeByText } from './memoizeByText';
+import { cacheByText } from '../export/cacheByText';
 import { parseDateText, type DateProblem } from './parseDateText';
 import type { Cells, DateExample, DateOrder, Question } from './types';
 
@@ -25,7 +25,7 @@ export class DateReader {
   /** The first cell that had a month but no day. */
   monthOnlyText: string | null = null;
 
-  private readonly parseCell = memoizeByText(parseDateText);
+  private readonly parseCell = cacheByText(parseDateText);
   /** The first cell that is valid only in one order, and the first that is valid in both. */
   private readonly examples: Partial<Record<DateOrder | 'ambiguous', DateExample>> = {};
   private readonly conflict: string | null = null;

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../date/types';
 import { cleanLine, getCell, NO_COLUMN, quoteText } from './cellText';
 import type { DateReader } from './DateReader';
 import { MAX_VALIDITY_MONTHS } from './limits';
-import { memoizeByText } from './memoizeByText';
+import { cacheByText } from '../export/cacheByText';
 import { parseStateText, type StateHint } from './parseStateText';
 import type { TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
@@ -49,7 +49,7 @@ export class PeriodReader {
   private readonly isGrid: boolean;
   private readonly stateIndex: number;
   private readonly validityIndex: number;
-  private readonly parseState = memoizeByText(parseStateText);
+  private readonly parseState = cacheByText(parseStateText);
   /** The titles that have a completion date and no expiry, by key. */
   private readonly completedTitles = new Map<string, string>();
   private emptyExpiryCount = 0;

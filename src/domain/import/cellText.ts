@@ -5,9 +5,10 @@ const MAX_QUOTED_LENGTH = 40;
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 /** The apostrophe that keeps a spreadsheet app from reading text as a formula or a number. */
-const TEXT_MARKER = /^'(?=[=+\-@\t\r\n]|\d+$)/;
+const TEXT_MARKER = /^'(?=\s*[=+\-@＝＋－＠]|[\t\r\n]|\d+$)/;
 /** `="00123"`, the formula that keeps leading zeros. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
+const ROW_CONTENT = /[^\s`=_-]/;
 const NO_VALUE = /^(?:[-–—?]*|#?n\/?a|none|null|nil|tb[acd]|unknown|pending)$/i;
 
 export function getCell(cells: Cells, columnIndex: number): string {
@@ -18,8 +19,9 @@ export function isFilledCell(cell: string): boolean {
   return cell.trim() !== '';
 }
 
+/** False also for a row that only draws a line, such as `-----`. */
 export function isFilledRow(cells: Cells): boolean {
-  return cells.some(isFilledCell);
+  return cells.some((cell) => ROW_CONTENT.test(cell));
 }
 
 /** Removes surrounding whitespace and the markup that spreadsheet apps add. Keeps line breaks. */

@@ -15,6 +15,17 @@ function findUpperHeaderRow(rows: readonly Cells[], headerRowIndex: number): Cel
   );
 }
 
+/** Prefixes a repeated header with the merged cell above it: `Expiry` becomes `CPR Expiry`. */
+function qualifyRepeatedHeaders(headerRow: Cells, rowAbove: Cells): string[] {
+  const headers = headerRow.map(cleanLine);
+  return headers.map((header, index) => {
+    if (header === '' || headers.indexOf(header) === headers.lastIndexOf(header)) return header;
+    const groupHeaders = rowAbove.slice(0, index + 1).filter(isFilledCell);
+    const isGrouped = rowAbove.filter(isFilledCell).length > 1;
+    return isGrouped ? cleanLine(`${groupHeaders.pop() ?? ''} ${header}`) : header;
+  });
+}
+
 function listSamples(dataRows: readonly Cells[], columnIndex: number): string[] {
   const samples: string[] = [];
   dataRows.some((cells) => {
@@ -26,7 +37,10 @@ function listSamples(dataRows: readonly Cells[], columnIndex: number): string[] 
 }
 
 export function describeColumns(rows: readonly Cells[], headerRowIndex: number): Column[] {
-  const headerRow = rows[headerRowIndex] ?? [];
+  const headerRow = qualifyRepeatedHeaders(
+    rows[headerRowIndex] ?? [],
+    rows[headerRowIndex - 1] ?? [],
+  );
   const upperHeaderRow = findUpperHeaderRow(rows, headerRowIndex);
   const dataRows = rows.slice(headerRowIndex + 1);
   const columnCount = dataRows.reduce(
@@ -34,7 +48,7 @@ export function describeColumns(rows: readonly Cells[], headerRowIndex: number):
     headerRow.length,
   );
   return Array.from({ length: columnCount }, (_, index) => {
-    const ownHeader = cleanLine(getCell(headerRow, index));
+    const ownHeader = getCell(headerRow, index);
     const isCode = COLUMN_CODE.test(ownHeader) && matchHeader(ownHeader) === null;
     const header = (isCode && cleanLine(getCell(upperHeaderRow, index))) || ownHeader;
     const samples = listSamples(dataRows, index);

@@ -93,6 +93,13 @@ function listCredentialColumns(candidates: readonly Candidate[]): Candidate[] {
   return isGrid && columns.some(({ hasDates }) => hasDates) ? columns : [];
 }
 
+function isGridLayout(credentialColumns: readonly Candidate[], titleColumn?: Candidate): boolean {
+  if (!titleColumn) return credentialColumns.length > 0;
+  // Beside several columns of expiry dates, `Title` and `Type` describe the person.
+  const isGenericTitle = /^(title|type|class)$/.test(normalizeHeader(titleColumn.header));
+  return isGenericTitle && credentialColumns.filter(({ role }) => role !== 'issueDate').length > 1;
+}
+
 /** Decides whether `Name` lists credentials, in a sheet that has no other title column. */
 function isNameTitle(name: Candidate, candidates: Candidate[], choices: ImportChoices): boolean {
   if (choices.title !== undefined) return false;
@@ -121,8 +128,8 @@ export function detectColumnRoles(
   };
 
   const titleColumn = findTitleColumn(candidates);
-  const credentialColumns = titleColumn ? [] : listCredentialColumns(candidates);
-  if (credentialColumns.length > 0) {
+  const credentialColumns = listCredentialColumns(candidates);
+  if (isGridLayout(credentialColumns, titleColumn)) {
     credentialColumns.forEach((column) => assignRole(column, 'credential'));
     // `CPR issued` and `CPR number` belong to `CPR expiry`.
     const subjects = new Set(credentialColumns.map(({ subject }) => subject));

@@ -2,7 +2,7 @@ import { cleanLine, getCell, isFilledCell, isFilledRow, NO_COLUMN, quoteText } f
 import { DateReader } from './DateReader';
 import { inferCategory, isCategoryName } from './inferCategory';
 import { MAX_COLUMN_COUNT } from './limits';
-import { memoizeByText } from './memoizeByText';
+import { cacheByText } from '../export/cacheByText';
 import { PeriodReader } from './PeriodReader';
 import { readIdentifier, readText, type TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
@@ -51,15 +51,15 @@ export function readRows(
   const hasHolderColumn = holderIndex !== NO_COLUMN || hasNameParts;
   const headerRow = sheetRows[headerRowIndex];
 
-  const readHolder = memoizeByText((cell) => readText(cell, 'name'));
-  const readRoleLabel = memoizeByText((cell) => readText(cell, 'roleLabel'));
-  const readIssuer = memoizeByText((cell) => readText(cell, 'issuer'));
-  const readNotes = memoizeByText((cell) => readText(cell, 'notes'));
-  const readTitle = memoizeByText((cell) => ({
+  const readHolder = cacheByText((cell) => readText(cell, 'name'));
+  const readRoleLabel = cacheByText((cell) => readText(cell, 'roleLabel'));
+  const readIssuer = cacheByText((cell) => readText(cell, 'issuer'));
+  const readNotes = cacheByText((cell) => readText(cell, 'notes'));
+  const readTitle = cacheByText((cell) => ({
     ...readText(cell, 'title'),
     category: inferCategory(cell),
   }));
-  const readCategory = memoizeByText((cell) => {
+  const readCategory = cacheByText((cell) => {
     const category = inferCategory(cell);
     return category !== 'other' || isCategoryName(cell) ? category : '';
   });

@@ -32,6 +32,13 @@ const MASKED_IDENTIFIER = /^(•|\*{3})/;
 /** `1.23457E+11`: a spreadsheet app dropped the digits of a long number. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
 
+/** `9,900,001` and `9900001.0`: a spreadsheet app formatted the number as a quantity. */
+const FORMATTED_QUANTITY = /^(\d{4,}|[1-9]\d{0,2}(?:,\d{3})+)(?:[.,]00?)?$/;
+
+function removeNumberFormat(text: string): string {
+  return FORMATTED_QUANTITY.exec(text)?.[1]?.replace(/,/g, '') ?? text;
+}
+
 function checkLength(text: string, field: TextField): string | null {
   const maxLength = MAX_TEXT_LENGTHS[field];
   if (text.length <= maxLength) return null;
@@ -54,7 +61,7 @@ export function readIdentifier(cell: string): IdentifierReading {
   if (cell.length <= MAX_TEXT_LENGTHS.identifier && PLAIN_IDENTIFIER.test(cell)) {
     return { identifier: cell, maskedIdentifier: null, errorMessage: null };
   }
-  const text = cleanLine(cell);
+  const text = removeNumberFormat(cleanLine(cell));
   const isMasked = MASKED_IDENTIFIER.test(text);
   return {
     identifier: isMasked || isNoValueText(text) ? null : text,

@@ -29,7 +29,7 @@ export function getRowExpiryKey({ isPlaceholder, dates }: ImportRow): string {
 
 /** `AB-123 45` and `ab12345` are the same number. */
 export function toNumberKey(identifier: string): string {
-  return identifier.replace(/[\s\-‐-―._/]+/g, '').toLowerCase() || identifier;
+  return normalizeText(identifier).replace(/[ \-‐-―._/]+/g, '') || identifier;
 }
 
 /** Keyed by normalized name. Of two holders with one name, an active one is preferred. */
