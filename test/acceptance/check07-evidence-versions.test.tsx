@@ -37,4 +37,12 @@ describe('acceptance check 7: replacing evidence', () => {
     expect(screen.queryByRole('button', { name: /^Version 1/ })).toBeNull();
     expect(listEvidencePaths(services)).toHaveLength(2);
   });
+
+  it('offers Pro for the hidden versions', async () => {
+    await replaceFirstVersion(false);
+
+    await press('1 earlier version kept');
+
+    expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+  });
 });

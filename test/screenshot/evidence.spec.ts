@@ -101,9 +101,10 @@ test('a missing file with a long name', async ({ page, openApp, capture }) => {
   await capture('evidence-undecodable');
 });
 
-test('the app lock', async ({ page, openApp, capture }) => {
+test('the app lock', async ({ page, openApp, capture, isTablet }) => {
   await openApp({ scenario: 'single-holder' });
   await page.getByRole('tab', { name: 'Settings' }).click();
+  if (isTablet) await pressButton(page, 'Privacy and terms');
   await page.getByRole('switch', { name: /^App lock/ }).click();
   await page.getByText('App lock is on').waitFor();
   await capture('lock-setting');

@@ -37,7 +37,7 @@ interface Props {
 
 const EMPTY_VALUES: EvidenceFormValues = { label: '', reference: '', note: '', seenOn: null };
 
-export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): ReactElement {
+export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): ReactElement | null {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const row = useAppSelector((state) => selectCredentialRow(state, credentialId));
@@ -55,8 +55,9 @@ export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): Re
   });
   const allowLeave = useDiscardGuard(form.formState.isDirty || file !== null);
 
-  const redactText = row ? createRedactor(row) : String;
-  const [replaced] = row && groupId ? listGroupVersions(row.evidence, groupId) : [];
+  if (!row) return null;
+  const redactText = createRedactor(row);
+  const [replaced] = groupId ? listGroupVersions(row.evidence, groupId) : [];
   const nextVersion = getNextVersion(replaced);
 
   function showFields(selectedFile: PendingFile | null): void {
@@ -70,7 +71,6 @@ export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): Re
     void runAction(async () => {
       const pickedFile = await pickFile(source);
       if (pickedFile) showFields(pickedFile);
-      else if (file) setStep('fields');
     }, PICK_FAILED_MESSAGE);
   }
 
@@ -90,7 +90,7 @@ export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): Re
     <Sheet
       title={replaced ? 'Replace evidence' : 'Add evidence'}
       subtitle={
-        replaced ? `Version ${replaced.version} is kept.` : row && redactText(row.credential.title)
+        replaced ? `Version ${replaced.version} is kept.` : redactText(row.credential.title)
       }
       onClose={onClose}
       footer={
@@ -110,6 +110,14 @@ export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): Re
             onSelectFileSource={selectFileSource}
             onSelectNoFile={() => showFields(null)}
           />
+          {file && (
+            <Button
+              variant="text"
+              label="Keep the chosen file"
+              disabled={isPending}
+              onPress={() => setStep('fields')}
+            />
+          )}
         </>
       ) : (
         <>
@@ -128,7 +136,7 @@ export function EvidenceFormSheet({ credentialId, groupId, onClose }: Props): Re
           <EvidenceFields
             form={form}
             labelPlaceholder={
-              replaced?.label ? redactText(replaced.label) : 'Such as Front of card'
+              replaced?.label ? redactText(replaced.label) : 'For example, Front of card'
             }
             currentDate={currentDate}
           />

@@ -51,11 +51,7 @@ export function EvidenceSection({
             icon={Paperclip}
             iconTone={isRequired ? 'missing' : 'neutral'}
             title={isRequired ? 'Evidence required' : 'No evidence yet'}
-            subtitle={
-              isRequired
-                ? 'This stays Missing until you add a file or a note'
-                : 'Keep a photo, a PDF or a note'
-            }
+            subtitle={isRequired ? 'Add a photo, a PDF or a note' : 'Keep a photo, a PDF or a note'}
             onPress={onAddEvidence}
           />
         )}

@@ -23,7 +23,7 @@ function useHasPasscode(): boolean {
 }
 
 function getSubtitle(isEnabled: boolean, hasPasscode: boolean): string {
-  if (hasPasscode) return 'Face, fingerprint or passcode to open';
+  if (hasPasscode) return 'Face, fingerprint or passcode';
   return isEnabled
     ? 'Not locking until this device has a passcode again'
     : 'Needs a passcode on this device';

@@ -4,7 +4,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorBanner } from '../common/ErrorBanner';
-import { LanyardIllustration } from '../common/LanyardIllustration';
+import { IconTile } from '../common/IconTile';
 import { Screen } from '../common/Screen';
 import { useLifecycleListener } from '../hook/useLifecycleListener';
 import { useServices } from '../hook/useServices';
@@ -55,12 +55,12 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactElement {
     <View role="dialog" aria-modal aria-label="Lanyard is locked" style={StyleSheet.absoluteFill}>
       <Screen>
         <EmptyState
-          illustration={<LanyardIllustration />}
+          illustration={<IconTile icon={LockKeyhole} tone="accent" size={96} />}
           title="Lanyard is locked"
           message="Unlock with your face, fingerprint or device passcode."
         >
           <ErrorBanner message={hasFailed ? FAILURE_MESSAGE : null} />
-          <Button label="Unlock" icon={LockKeyhole} onPress={requestUnlock} />
+          <Button label="Unlock" onPress={requestUnlock} />
         </EmptyState>
       </Screen>
     </View>

@@ -25,12 +25,12 @@ export function useAppLock(isSystemUiOpen: () => boolean): AppLock {
   if (isLocked === null && isStorageReady) setIsLocked(isEnabled);
 
   useLifecycleListener((event) => {
-    if (!isEnabled) return;
-    if (event === 'background') {
+    if (!isEnabled) {
+      backgroundedAt.current = null;
+    } else if (event === 'background') {
       if (isSystemUiOpen()) backgroundedAt.current ??= clock.getNow();
       else setIsLocked(true);
-    }
-    if (event === 'active' && backgroundedAt.current !== null) {
+    } else if (event === 'active' && backgroundedAt.current !== null) {
       const elapsedMilliseconds = clock.getNow() - backgroundedAt.current;
       backgroundedAt.current = null;
       // A negative time means that the clock was set back, so the real time is unknown.
