@@ -23,7 +23,7 @@ const BANNER_CONTENT: Record<NotificationProblem, ComponentProps<typeof Banner>>
     tone: 'accent',
     icon: Bell,
     title: 'Turn on reminders',
-    message: 'Allow notifications to hear before a credential expires.',
+    message: 'Allow notifications to be reminded before a credential expires.',
     actionLabel: 'Allow notifications',
   },
   denied: {

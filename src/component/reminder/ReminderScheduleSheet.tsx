@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { getRedactedTitle } from '../../domain/credential/identifierMasking';
 import { formatDate } from '../../domain/date/formatDate';
-import { joinDetails } from '../../domain/text/joinDetails';
 import { selectCredentialRow } from '../../store/selectors';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
 import { useAppSelector } from '../hook/storeHooks';
 import { InactiveReminderRow } from './InactiveReminderRow';
 import { NotificationBanners } from './NotificationBanners';
@@ -21,20 +20,15 @@ interface Props {
 export function ReminderScheduleSheet({ credentialId, onClose }: Props): ReactElement {
   const row = useAppSelector((state) => selectCredentialRow(state, credentialId));
   const overview = useReminderOverview(row);
-  const subtitle = row
-    ? joinDetails(
-        getRedactedTitle(row.credential, row.periods),
-        overview && formatDate(overview.expiryDate),
-      )
-    : 'This credential no longer exists.';
 
   return (
     <Sheet
       title="Reminders"
-      subtitle={subtitle}
+      subtitle={overview ? `Before its expiry on ${formatDate(overview.expiryDate)}` : undefined}
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
+      {!row && <Text tone="secondary">This credential no longer exists.</Text>}
       {row && !overview && <InactiveReminderRow row={row} />}
       {row && overview && (
         <>

@@ -7,7 +7,7 @@ import { joinDetails } from '../text/joinDetails';
 import type { ExpiringCredential } from './reminderIndex';
 import type { LocalNotification } from './types';
 
-export type NotificationContent = Pick<LocalNotification, 'title' | 'body' | 'credentialId'>;
+type NotificationContent = Pick<LocalNotification, 'title' | 'body' | 'credentialId'>;
 
 export const OPEN_APP_CONTENT: NotificationContent = {
   title: 'Open Lanyard to keep your reminders',

@@ -1,7 +1,7 @@
 import type { LocalMinute } from '../date/localTime';
 
 /** The wall-clock times of the first and last reminder that one notification covers. */
-export interface MinuteRange {
+interface MinuteRange {
   firstMinute: LocalMinute;
   lastMinute: LocalMinute;
 }

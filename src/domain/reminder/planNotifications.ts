@@ -73,7 +73,7 @@ export function planNotifications(
   });
 }
 
-export interface OverduePlan {
+interface OverduePlan {
   notification: LocalNotification;
   /** The pending notifications that `notification` replaces. */
   replacedIds: string[];

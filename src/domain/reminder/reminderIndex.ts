@@ -12,7 +12,7 @@ export interface ExpiringCredential {
   expiryDay: number;
 }
 
-export type ReminderIndex = Map<LocalMinute, ExpiringCredential[]>;
+type ReminderIndex = Map<LocalMinute, ExpiringCredential[]>;
 
 /** Lists the credentials that have an expiry date, unless they or their holders are archived. */
 export function listExpiringCredentials(records: Records): ExpiringCredential[] {

@@ -12,7 +12,7 @@ import type { NotificationStatus } from './notificationSlice';
 /** The system rejects a time that has passed when the call reaches it. */
 const SCHEDULING_MARGIN_MS = 5_000;
 
-export type NotificationServices = Pick<Services, 'clock' | 'notifier'>;
+type NotificationServices = Pick<Services, 'clock' | 'notifier'>;
 
 interface SyncOptions {
   /** Android lists its triggers from a database, which outlives the alarms of a stopped app. */
