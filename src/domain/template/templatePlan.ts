@@ -1,0 +1,136 @@
+import {
+  findRequirement,
+  getCurrentPeriod,
+  getEvidence,
+  getHolderTemplateVersion,
+  getPeriods,
+  requireHolder,
+} from '../record/accessors';
+import { MAX_DATE, toEpochDay } from '../date/calendarDate';
+import { listEntries } from '../record/shardedCollection';
+import type { Credential, Holder, Records, Requirement, TemplateVersion } from '../record/types';
+import { compareKeys, createCachedNormalizer } from '../text/normalizeText';
+
+export interface RequirementMatch {
+  requirement: Requirement;
+  credential: Credential;
+  /** True when `credential` is a placeholder that the user has not edited. */
+  isBlank: boolean;
+}
+
+/** What applying a template version does to one holder. The preview and the change both use it. */
+export interface HolderPlan {
+  holder: Holder;
+  /** Already linked to their requirement. */
+  retained: RequirementMatch[];
+  /** Matched by title and category. */
+  linked: RequirementMatch[];
+  /** Each gets a placeholder. */
+  added: Requirement[];
+  unlinked: Omit<RequirementMatch, 'requirement'>[];
+  /** The members of `added` whose title the holder already has under another category. */
+  categoryConflicts: Requirement[];
+}
+
+function isBlankPlaceholder(records: Records, holder: Holder, credential: Credential): boolean {
+  if (getPeriods(records, credential.id).length > 0) return false;
+  const requirement = findRequirement(getHolderTemplateVersion(records, holder), credential);
+  return (
+    credential.title === requirement?.title &&
+    credential.category === requirement.category &&
+    (credential.issuer ?? credential.identifier ?? credential.notes) === null &&
+    getEvidence(records, credential.id).length === 0
+  );
+}
+
+/** Of several credentials with one title, the one that is valid longest meets the requirement. */
+function findLongestValid(records: Records, candidates: Credential[]): Credential | undefined {
+  function getLastValidDay(credential: Credential): number {
+    const period = getCurrentPeriod(getPeriods(records, credential.id));
+    return period ? toEpochDay(period.expiryDate ?? MAX_DATE) : Number.MIN_SAFE_INTEGER;
+  }
+  return candidates.sort(
+    (left, right) =>
+      getLastValidDay(right) - getLastValidDay(left) || compareKeys(left.id, right.id),
+  )[0];
+}
+
+function planHolder(
+  records: Records,
+  { requirements }: TemplateVersion,
+  holder: Holder,
+  credentials: readonly Credential[],
+  normalizeTitle: (title: string) => string,
+): HolderPlan {
+  const requiredKeys = new Set<string | null>(requirements.map((item) => item.requirementKey));
+  const linkedByKey = new Map<string | null, Credential>();
+  const candidatesByTitle = new Map<string, Credential[]>();
+  for (const credential of credentials) {
+    if (requiredKeys.has(credential.requirementKey)) {
+      linkedByKey.set(credential.requirementKey, credential);
+    } else if (!credential.archived) {
+      const titleKey = normalizeTitle(credential.title);
+      const candidates = candidatesByTitle.get(titleKey);
+      if (candidates) candidates.push(credential);
+      else candidatesByTitle.set(titleKey, [credential]);
+    }
+  }
+
+  const plan: HolderPlan = {
+    holder,
+    retained: [],
+    linked: [],
+    added: [],
+    unlinked: [],
+    categoryConflicts: [],
+  };
+  const matchedIds = new Set<string>();
+  for (const requirement of requirements) {
+    const current = linkedByKey.get(requirement.requirementKey);
+    const sameTitled = candidatesByTitle.get(normalizeTitle(requirement.title)) ?? [];
+    const candidates = sameTitled.filter(({ category }) => category === requirement.category);
+    // An archived credential keeps its link only while no active one matches.
+    const credential =
+      current && !current.archived ? current : (findLongestValid(records, candidates) ?? current);
+    if (credential) {
+      const isBlank = isBlankPlaceholder(records, holder, credential);
+      plan[credential === current ? 'retained' : 'linked'].push({
+        requirement,
+        credential,
+        isBlank,
+      });
+      matchedIds.add(credential.id);
+    } else {
+      plan.added.push(requirement);
+      if (sameTitled.length > 0) plan.categoryConflicts.push(requirement);
+    }
+  }
+  for (const credential of credentials) {
+    if (credential.requirementKey === null || matchedIds.has(credential.id)) continue;
+    plan.unlinked.push({ credential, isBlank: isBlankPlaceholder(records, holder, credential) });
+  }
+  return plan;
+}
+
+/** Reads each credential once, whatever the number of `holderIds`. */
+export function planTemplate(
+  records: Records,
+  version: TemplateVersion,
+  holderIds: readonly string[],
+): HolderPlan[] {
+  const credentialsByHolder = new Map(holderIds.map((id): [string, Credential[]] => [id, []]));
+  for (const credential of listEntries(records.credentials)) {
+    credentialsByHolder.get(credential.holderId)?.push(credential);
+  }
+  const normalizeTitle = createCachedNormalizer();
+  return [...credentialsByHolder].map(([holderId, credentials]) =>
+    planHolder(records, version, requireHolder(records, holderId), credentials, normalizeTitle),
+  );
+}
+
+export function countPlanEntries(
+  plans: readonly HolderPlan[],
+  name: Exclude<keyof HolderPlan, 'holder'>,
+): number {
+  return plans.reduce((count, plan) => count + plan[name].length, 0);
+}
