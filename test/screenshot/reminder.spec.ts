@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 
 async function openCredential(page: Page, title: string) {
   await page.getByRole('button', { name: 'Search and filter' }).click();
