@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../date/types';
-import { cleanLine, getCell, isNoValueText, NO_COLUMN, quoteText } from './cellText';
+import { cleanLine, isNoValueText, NO_COLUMN, quoteText } from './cellText';
 import { cacheByText } from '../export/cacheByText';
 import { parseDateText, type DateProblem } from './parseDateText';
 import type { Cells, DateExample, DateOrder, Question } from './types';
@@ -52,8 +52,20 @@ export class DateReader {
     }
   }
 
+  readExpiryDate(cell: string): DateReading {
+    return this.read(cell, 'expiryDate');
+  }
+
+  /** Unless the date `isRequired`, `N/A` and the like count as empty. */
+  readIssueDate(cell: string, isRequired: boolean): DateReading {
+    const reading = this.read(cell, 'issueDate');
+    if (reading.kind === 'noExpiry') return createError(cell, PROBLEM_MESSAGES.notDate);
+    const isOmitted = reading.kind === 'error' && !isRequired && isNoValueText(cleanLine(cell));
+    return isOmitted ? { kind: 'empty' } : reading;
+  }
+
   /** A month without a day gives its first day for an issue date and its last for an expiry. */
-  read(cell: string, field: 'issueDate' | 'expiryDate'): DateReading {
+  private read(cell: string, field: 'issueDate' | 'expiryDate'): DateReading {
     const parsed = this.parseCell(cell);
     switch (parsed.kind) {
       case 'exact':
@@ -68,12 +80,6 @@ export class DateReader {
       default:
         return parsed;
     }
-  }
-
-  /** Like `read`, but `N/A` and the like count as empty. */
-  readOptionalIssueDate(cell: string): DateReading {
-    const reading = this.read(cell, 'issueDate');
-    return reading.kind === 'error' && isNoValueText(cleanLine(cell)) ? { kind: 'empty' } : reading;
   }
 
   private readInOrder(cell: string, dates: Record<DateOrder, CalendarDate | null>): DateReading {
@@ -96,7 +102,7 @@ export class DateReader {
     columnIndex: number,
   ): void {
     for (let rowIndex = firstRowIndex; rowIndex < rows.length; rowIndex++) {
-      const cell = getCell(rows[rowIndex] ?? [], columnIndex);
+      const cell = rows[rowIndex]?.[columnIndex] ?? '';
       const parsed = this.parseCell(cell);
       if (parsed.kind !== 'orderDependent') continue;
       const onlyOrder = parsed.mdy === null ? 'dmy' : 'mdy';

@@ -1,9 +1,10 @@
 import { addMonths, MAX_DATE } from '../date/calendarDate';
 import type { CalendarDate } from '../date/types';
 import { cleanLine, getCell, NO_COLUMN, quoteText } from './cellText';
+import { createColumnReader } from './createColumnReader';
 import type { DateReader } from './DateReader';
 import { MAX_VALIDITY_MONTHS } from './limits';
-import { cacheByText } from '../export/cacheByText';
+
 import { parseStateText, type StateHint } from './parseStateText';
 import type { TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
@@ -49,7 +50,7 @@ export class PeriodReader {
   private readonly isGrid: boolean;
   private readonly stateIndex: number;
   private readonly validityIndex: number;
-  private readonly parseState = cacheByText(parseStateText);
+
   /** The titles that have a completion date and no expiry, by key. */
   private readonly completedTitles = new Map<string, string>();
   private emptyExpiryCount = 0;
@@ -62,40 +63,43 @@ export class PeriodReader {
     this.validityIndex = roles.indexOf('validityMonths');
   }
 
-  read(cells: Cells, layout: CredentialLayout, title: TextReading): PeriodReading {
-    const stateCell = getCell(cells, this.stateIndex);
-    const stateHint = this.parseState(stateCell);
-    if (stateHint === 'withdrawn') {
-      const message = `It is marked ${quoteText(cleanLine(stateCell))}, so its dates don’t count`;
-      return { kind: 'error', message };
-    }
+  createReader(layout: CredentialLayout): (cells: Cells, title: TextReading) => PeriodReading {
+    const { dateReader } = this;
+    const { expiryDateIndex, issueDateIndex } = layout;
+    // Without an expiry column, the completion date is the only proof that the credential is held.
+    const isCompletion = expiryDateIndex === NO_COLUMN && issueDateIndex !== NO_COLUMN;
+    const readState = createColumnReader(this.stateIndex, parseStateText);
+    const readValidity = createColumnReader(this.validityIndex, cleanLine);
+    const readExpiry = createColumnReader(expiryDateIndex, (cell) =>
+      dateReader.readExpiryDate(cell),
+    );
+    const readIssue = createColumnReader(issueDateIndex, (cell) =>
+      dateReader.readIssueDate(cell, isCompletion),
+    );
 
-    const hasExpiryColumn = layout.expiryDateIndex !== NO_COLUMN;
-    const expiry = this.dateReader.read(getCell(cells, layout.expiryDateIndex), 'expiryDate');
-    const issueCell = getCell(cells, layout.issueDateIndex);
-    // Without an expiry column the completion date is the proof, so `N/A` there is an error.
-    const issue = hasExpiryColumn
-      ? this.dateReader.readOptionalIssueDate(issueCell)
-      : this.dateReader.read(issueCell, 'issueDate');
-    if (expiry.kind === 'error') return expiry;
-    if (issue.kind === 'error') return issue;
-    if (issue.kind === 'noExpiry') {
-      return { kind: 'error', message: `${quoteText(cleanLine(issueCell))} is not a date` };
-    }
-    if (expiry.kind === 'pending' || issue.kind === 'pending') return PENDING;
+    return (cells, title) => {
+      const stateHint = readState(cells);
+      if (stateHint === 'withdrawn') {
+        const state = quoteText(cleanLine(getCell(cells, this.stateIndex)));
+        return { kind: 'error', message: `It is marked ${state}, so its dates don’t count` };
+      }
+      const expiry = readExpiry(cells);
+      const issue = readIssue(cells);
+      if (expiry.kind === 'error') return expiry;
+      if (issue.kind === 'error') return issue;
+      if (expiry.kind === 'pending' || issue.kind === 'pending') return PENDING;
 
-    const issueDate = issue.kind === 'date' ? issue.date : null;
-    if (expiry.kind === 'date') return createPeriod(issueDate, expiry.date);
-    if (expiry.kind === 'noExpiry') return createPeriod(issueDate, 'noExpiry');
-
-    const validityText = cleanLine(getCell(cells, this.validityIndex));
-    if (issueDate !== null && validityText !== '') return readValidityCell(issueDate, validityText);
-    if (hasExpiryColumn || layout.issueDateIndex === NO_COLUMN) {
-      return createPeriod(issueDate, this.explainEmptyExpiry(stateHint));
-    }
-    return issueDate === null
-      ? createPeriod(null, 'unknown')
-      : this.readCompletion(issueDate, title);
+      const issueDate = issue.kind === 'date' ? issue.date : null;
+      if (expiry.kind === 'date') return createPeriod(issueDate, expiry.date);
+      if (expiry.kind === 'noExpiry') return createPeriod(issueDate, 'noExpiry');
+      const validityText = readValidity(cells);
+      if (issueDate !== null && validityText !== '')
+        return readValidityCell(issueDate, validityText);
+      if (!isCompletion) return createPeriod(issueDate, this.explainEmptyExpiry(stateHint));
+      return issueDate === null
+        ? createPeriod(null, 'unknown')
+        : this.readCompletion(issueDate, title);
+    };
   }
 
   /** The questions that the rows read so far have raised. */

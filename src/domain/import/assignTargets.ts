@@ -1,6 +1,12 @@
 import { maskIdentifier } from '../credential/identifierMasking';
 import type { RowGroup } from './groupRows';
-import { getRowExpiryKey, PLACEHOLDER_EXPIRY_KEY, type StoredCredential } from './storedCredential';
+import {
+  getRowExpiryKey,
+  listNumberKeys,
+  PLACEHOLDER_EXPIRY_KEY,
+  toNumberKey,
+  type StoredCredential,
+} from './storedCredential';
 
 /** Bounds the work per row when one holder has thousands of credentials with one title. */
 const MAX_TITLE_CANDIDATE_COUNT = 50;
@@ -30,47 +36,61 @@ function takeUnclaimed(
   return stored ?? null;
 }
 
-/** One rule of matching. It indexes the unclaimed credentials and returns the lookup. */
+/** One rule of matching. It indexes `credentials` and returns the lookup. */
 type MatchingRule = (
-  unclaimed: readonly StoredCredential[],
+  credentials: readonly StoredCredential[],
   claimed: ReadonlySet<StoredCredential>,
 ) => (group: RowGroup) => StoredCredential | null;
 
-const matchNumberAndTitle: MatchingRule = (unclaimed) => {
+/** A shortcut for `matchNumberAndTitle`, which spares most rows the cost of normalizing. */
+const matchVerbatimNumberAndTitle: MatchingRule = (credentials) => {
+  const index = new Map<string | null, StoredCredential>();
+  credentials.forEach((stored) => index.set(stored.credential.identifier, stored));
+  return ({ latestRow: { identifier, holderKey, titleKey } }) => {
+    const stored = identifier === null ? undefined : index.get(identifier);
+    return stored?.holderKey === holderKey && stored.titleKey === titleKey ? stored : null;
+  };
+};
+
+/** Only this rule matches a claimed credential: a file can list its current and earlier numbers. */
+const matchNumberAndTitle: MatchingRule = (credentials) => {
   const index = new Map<string, StoredCredential>();
-  unclaimed.forEach((stored) =>
-    stored.numberKeys.forEach((numberKey, position) => {
+  credentials.forEach((stored) =>
+    listNumberKeys(stored).forEach((numberKey, position) => {
       const key = `${stored.holderKey}\n${stored.titleKey}\n${numberKey}`;
       if (position === 0 || !index.has(key)) index.set(key, stored);
     }),
   );
-  // A credential can be claimed twice here: by its current number and by an earlier one.
-  return ({ latestRow: row, numberKey }) =>
-    numberKey === ''
+  return ({ latestRow: { identifier, holderKey, titleKey } }) =>
+    identifier === null
       ? null
-      : (index.get(`${row.holderKey}\n${row.titleKey}\n${numberKey}`) ?? null);
+      : (index.get(`${holderKey}\n${titleKey}\n${toNumberKey(identifier)}`) ?? null);
 };
 
-const matchNumber: MatchingRule = (unclaimed, claimed) => {
+const matchNumber: MatchingRule = (credentials, claimed) => {
   const index: Index = new Map();
-  unclaimed.forEach((stored) =>
-    stored.numberKeys.forEach((key) => addToIndex(index, `${stored.holderKey}\n${key}`, stored)),
+  credentials.forEach((stored) =>
+    listNumberKeys(stored).forEach((key) =>
+      addToIndex(index, `${stored.holderKey}\n${key}`, stored),
+    ),
   );
-  return ({ latestRow, numberKey }) =>
-    takeUnclaimed(index, `${latestRow.holderKey}\n${numberKey}`, claimed);
+  return ({ latestRow: { identifier, holderKey } }) =>
+    identifier === null
+      ? null
+      : takeUnclaimed(index, `${holderKey}\n${toNumberKey(identifier)}`, claimed);
 };
 
 /** Recognizes a row without a number among several credentials of its title. */
-const matchTitleAndDetails: MatchingRule = (unclaimed, claimed) => {
+const matchTitleAndDetails: MatchingRule = (credentials, claimed) => {
   const index: Index = new Map();
-  unclaimed.forEach((stored) => {
+  credentials.forEach((stored) => {
     const key = `${stored.holderKey}\n${stored.titleKey}\n${stored.issuerKey}\n${stored.expiryKey}`;
     const mask = getMask(stored);
     addToIndex(index, `${key}\n${mask}`, stored);
     if (mask !== '') addToIndex(index, `${key}\n${ANY_NUMBER}`, stored);
   });
-  return ({ latestRow: row, numberKey }) => {
-    if (numberKey !== '') return null;
+  return ({ latestRow: row }) => {
+    if (row.identifier !== null) return null;
     const key = `${row.holderKey}\n${row.titleKey}\n${row.issuerKey}\n${getRowExpiryKey(row)}`;
     const take = (mask: string): StoredCredential | null =>
       takeUnclaimed(index, `${key}\n${mask}`, claimed);
@@ -81,12 +101,12 @@ const matchTitleAndDetails: MatchingRule = (unclaimed, claimed) => {
 };
 
 /** False when a number or an issuer shows that the two are different credentials. */
-function isCompatible({ latestRow: row, numberKey }: RowGroup, stored: StoredCredential): boolean {
+function isCompatible({ latestRow: row }: RowGroup, stored: StoredCredential): boolean {
   if (row.issuerKey !== '' && stored.issuerKey !== '' && row.issuerKey !== stored.issuerKey) {
     return false;
   }
   if (stored.credential.identifier === null) return true;
-  return numberKey === '' && (row.maskedIdentifier ?? getMask(stored)) === getMask(stored);
+  return row.identifier === null && (row.maskedIdentifier ?? getMask(stored)) === getMask(stored);
 }
 
 /** Returns null where several credentials fit, because renewing the wrong one would hide it. */
@@ -104,8 +124,9 @@ function selectByTitle(group: RowGroup, candidates: StoredCredential[]): StoredC
 }
 
 function createTitleRule(renewalTargets: ReadonlyMap<number, string> | undefined): MatchingRule {
-  return (unclaimed, claimed) => {
+  return (credentials, claimed) => {
     const index: Index = new Map();
+    const unclaimed = credentials.filter((stored) => !claimed.has(stored));
     const isPlaceholder = (stored: StoredCredential): boolean =>
       stored.expiryKey === PLACEHOLDER_EXPIRY_KEY;
     // Placeholders go last, which keeps them among the candidates of a long list.
@@ -145,6 +166,7 @@ export function assignTargets(
   renewalTargets: ReadonlyMap<number, string> | undefined,
 ): void {
   const rules = [
+    matchVerbatimNumberAndTitle,
     matchNumberAndTitle,
     matchNumber,
     matchTitleAndDetails,
@@ -152,14 +174,16 @@ export function assignTargets(
   ];
   const claimed = new Set<StoredCredential>();
   let openGroups = groups;
+  let credentials = storedCredentials;
   for (const rule of rules) {
-    const unclaimed = storedCredentials.filter((stored) => !claimed.has(stored));
-    if (unclaimed.length === 0 || openGroups.length === 0) return;
-    const findTarget = rule(unclaimed, claimed);
+    if (credentials.length === 0 || openGroups.length === 0) return;
+    const findTarget = rule(credentials, claimed);
     openGroups = openGroups.filter((group) => {
       group.target = findTarget(group);
       if (group.target) claimed.add(group.target);
       return group.target === null;
     });
+    const openHolderKeys = new Set(openGroups.map(({ latestRow }) => latestRow.holderKey));
+    credentials = credentials.filter(({ holderKey }) => openHolderKeys.has(holderKey));
   }
 }

@@ -19,9 +19,13 @@ export function isFilledCell(cell: string): boolean {
   return cell.trim() !== '';
 }
 
-/** False also for a row that only draws a line, such as `-----`. */
+/** False also for a cell that only draws a line, such as `-----`. */
+export function hasContent(cell: string): boolean {
+  return ROW_CONTENT.test(cell);
+}
+
 export function isFilledRow(cells: Cells): boolean {
-  return cells.some((cell) => ROW_CONTENT.test(cell));
+  return cells.some(hasContent);
 }
 
 /** Removes surrounding whitespace and the markup that spreadsheet apps add. Keeps line breaks. */

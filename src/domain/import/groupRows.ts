@@ -7,8 +7,7 @@ export interface RowGroup {
   /** Earliest expiry first. */
   rows: ImportRow[];
   latestRow: ImportRow;
-  /** Empty without a number. */
-  numberKey: string;
+
   /** The stored credential that the rows match. */
   target: StoredCredential | null;
   /** Credentials of the same title that the user can choose to renew instead of adding one. */
@@ -17,28 +16,40 @@ export interface RowGroup {
 
 const NO_ALTERNATIVES: readonly StoredCredential[] = [];
 
-/** With `areRowsDistinct`, each row is its own credential even where two look alike. */
+function getDetailsKey({ identifier, maskedIdentifier, issuerKey }: ImportRow): string {
+  return identifier === null ? `${maskedIdentifier ?? ''}\n${issuerKey}` : toNumberKey(identifier);
+}
+
+/** With `areRowsDistinct`, each row without a number is its own credential even where two look alike. */
 export function groupRows(rows: readonly ImportRow[], areRowsDistinct: boolean): RowGroup[] {
   const groups: RowGroup[] = [];
-  const groupsByKey = new Map<string, RowGroup>();
+  const firstGroups = new Map<string, RowGroup>();
+  const laterGroups = new Map<string, RowGroup>();
+
+  function addGroup(row: ImportRow): RowGroup {
+    const group = { rows: [row], latestRow: row, target: null, alternatives: NO_ALTERNATIVES };
+    groups.push(group);
+    return group;
+  }
+
   rows.forEach((row) => {
-    const numberKey = row.identifier === null ? '' : toNumberKey(row.identifier);
-    const detailsKey = numberKey || `${row.maskedIdentifier ?? ''}\n${row.issuerKey}`;
-    const key = `${row.holderKey}\n${row.titleKey}\n${detailsKey}`;
-    const group = areRowsDistinct && numberKey === '' ? undefined : groupsByKey.get(key);
-    if (group) {
-      group.rows.push(row);
+    const titleKey = `${row.holderKey}\n${row.titleKey}`;
+    const firstGroup = firstGroups.get(titleKey);
+    // Normalizing a number is slow, and only a holder's repeated title needs it.
+    if (!firstGroup) {
+      firstGroups.set(titleKey, addGroup(row));
       return;
     }
-    const newGroup = {
-      rows: [row],
-      latestRow: row,
-      numberKey,
-      target: null,
-      alternatives: NO_ALTERNATIVES,
-    };
-    groups.push(newGroup);
-    groupsByKey.set(key, newGroup);
+    if (areRowsDistinct && row.identifier === null) {
+      addGroup(row);
+      return;
+    }
+    const detailsKey = getDetailsKey(row);
+    const key = `${titleKey}\n${detailsKey}`;
+    const group =
+      getDetailsKey(firstGroup.latestRow) === detailsKey ? firstGroup : laterGroups.get(key);
+    if (group) group.rows.push(row);
+    else laterGroups.set(key, addGroup(row));
   });
 
   groups.forEach((group) => {

@@ -32,6 +32,12 @@ function detectDelimiter(text: string): string {
   return candidates[0]?.delimiter ?? ',';
 }
 
+function normalizeLineEnds(text: string): string {
+  // On Hermes, splitting is several times faster than a regular expression over the whole file.
+  const result = text.includes('\r') ? text.split('\r\n').join('\n') : text;
+  return result.includes('\r') ? result.replace(/\r\n?/g, '\n') : result;
+}
+
 /** papaparse reads the quotes of `a, "b, c"` as text, which would shift the later cells. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!DELIMITERS.includes(delimiter) || !text.includes(' "')) return text;
@@ -54,9 +60,7 @@ export function readCsv(bytes: Uint8Array): Cells[] {
       'The text in this file can’t be read. Save it as “CSV UTF-8” or XLSX, then try again.',
     );
   }
-  const text = decodedText.includes('\r')
-    ? decodedText.replace(/\r(?:\r?\n)?/g, '\n')
-    : decodedText;
+  const text = normalizeLineEnds(decodedText);
 
   // Spreadsheet apps hide the `sep=` line, so it has no row number.
   const delimiterLine = DELIMITER_LINE.exec(text);

@@ -1,8 +1,18 @@
-import { cleanLine, getCell, isFilledCell, isFilledRow, NO_COLUMN, quoteText } from './cellText';
+import { cacheByText } from '../export/cacheByText';
+import type { Category } from '../record/types';
+import {
+  cleanLine,
+  getCell,
+  hasContent,
+  isFilledCell,
+  isFilledRow,
+  NO_COLUMN,
+  quoteText,
+} from './cellText';
+import { createColumnReader, type ColumnReader } from './createColumnReader';
 import { DateReader } from './DateReader';
 import { inferCategory, isCategoryName } from './inferCategory';
 import { MAX_COLUMN_COUNT } from './limits';
-import { cacheByText } from '../export/cacheByText';
 import { PeriodReader } from './PeriodReader';
 import { readIdentifier, readText, type TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
@@ -23,6 +33,15 @@ export interface SheetReading {
 const EXTRA_CELLS_MESSAGE =
   'It has more cells than the header. Put quotation marks around text that contains the separator';
 
+function readTitleCell(cell: string): TextReading & { category: Category } {
+  return { ...readText(cell, 'title'), category: inferCategory(cell) };
+}
+
+function readCategoryCell(cell: string): Category | null {
+  const category = inferCategory(cell);
+  return category !== 'other' || isCategoryName(cell) ? category : null;
+}
+
 function hasCredential(cells: Cells, layout: CredentialLayout): boolean {
   return (
     isFilledCell(getCell(cells, layout.expiryDateIndex)) ||
@@ -42,30 +61,32 @@ export function readRows(
   const holderIndex = roles.indexOf('holder');
   const firstNameIndex = roles.indexOf('firstName');
   const lastNameIndex = roles.indexOf('lastName');
-  const roleLabelIndex = roles.indexOf('roleLabel');
   const titleIndex = roles.indexOf('title');
-  const categoryIndex = roles.indexOf('category');
-  const issuerIndex = roles.indexOf('issuer');
-  const notesIndex = roles.indexOf('notes');
   const hasNameParts = firstNameIndex !== NO_COLUMN || lastNameIndex !== NO_COLUMN;
   const hasHolderColumn = holderIndex !== NO_COLUMN || hasNameParts;
   const headerRow = sheetRows[headerRowIndex];
 
-  const readHolder = cacheByText((cell) => readText(cell, 'name'));
-  const readRoleLabel = cacheByText((cell) => readText(cell, 'roleLabel'));
-  const readIssuer = cacheByText((cell) => readText(cell, 'issuer'));
-  const readNotes = cacheByText((cell) => readText(cell, 'notes'));
-  const readTitle = cacheByText((cell) => ({
-    ...readText(cell, 'title'),
-    category: inferCategory(cell),
-  }));
-  const readCategory = cacheByText((cell) => {
-    const category = inferCategory(cell);
-    return category !== 'other' || isCategoryName(cell) ? category : '';
-  });
+  const readName = cacheByText((cell) => readText(cell, 'name'));
+  const readHolder: ColumnReader<TextReading> = hasNameParts
+    ? (cells) => readName(`${getCell(cells, firstNameIndex)} ${getCell(cells, lastNameIndex)}`)
+    : createColumnReader(holderIndex, readName, choices.holderName);
+  const createTextReader = (role: 'roleLabel' | 'issuer' | 'notes'): ColumnReader<TextReading> =>
+    createColumnReader(roles.indexOf(role), (cell) => readText(cell, role));
+  const readRoleLabel = createTextReader('roleLabel');
+  const readIssuer = createTextReader('issuer');
+  const readNotes = createTextReader('notes');
+  const readCategory = createColumnReader(roles.indexOf('category'), readCategoryCell);
+  const hasCachedContent = cacheByText(hasContent);
   const dateIndexes = credentials.flatMap((item) => [item.expiryDateIndex, item.issueDateIndex]);
   const dateReader = new DateReader(sheetRows, headerRowIndex + 1, dateIndexes, choices.dateOrder);
   const periodReader = new PeriodReader(dateReader, layout, choices);
+
+  const credentialReaders = credentials.map((credential, index) => ({
+    ...credential,
+    index,
+    readTitle: createColumnReader(titleIndex, readTitleCell, credential.fixedTitle ?? ''),
+    readPeriod: periodReader.createReader(credential),
+  }));
 
   const rows: ImportRow[] = [];
   const errors: RowError[] = [];
@@ -73,25 +94,18 @@ export function readRows(
   let pendingCount = 0;
   let filledRowCount = 0;
 
-  function getHolderCell(cells: Cells): string {
-    if (holderIndex !== NO_COLUMN) return getCell(cells, holderIndex);
-    if (hasNameParts) return `${getCell(cells, firstNameIndex)} ${getCell(cells, lastNameIndex)}`;
-    return choices.holderName ?? '';
-  }
-
   /** Returns an error message, or null after it has added or deferred the credential. */
   function addCredential(
     cells: Cells,
     rowNumber: number,
     holder: TextReading,
-    credential: CredentialLayout,
-    credentialIndex: number,
+    credential: (typeof credentialReaders)[number],
   ): string | null {
-    const title = readTitle(credential.fixedTitle ?? getCell(cells, titleIndex));
+    const title = credential.readTitle(cells);
     if (title.text === '' && titleIndex !== NO_COLUMN) return 'The title is empty';
-    const roleLabel = readRoleLabel(getCell(cells, roleLabelIndex));
-    const issuer = readIssuer(getCell(cells, issuerIndex));
-    const notes = readNotes(getCell(cells, notesIndex));
+    const roleLabel = readRoleLabel(cells);
+    const issuer = readIssuer(cells);
+    const notes = readNotes(cells);
     const number = readIdentifier(getCell(cells, credential.identifierIndex));
     const errorMessage =
       title.errorMessage ??
@@ -101,21 +115,21 @@ export function readRows(
       number.errorMessage;
     if (errorMessage !== null) return errorMessage;
 
-    const period = periodReader.read(cells, credential, title);
+    const period = credential.readPeriod(cells, title);
     if (period.kind === 'error') return period.message;
     if (period.kind === 'pending' || layout.isIncomplete) {
       pendingCount += 1;
       return null;
     }
     rows.push({
-      id: rowNumber * MAX_COLUMN_COUNT + credentialIndex,
+      id: rowNumber * MAX_COLUMN_COUNT + credential.index,
       rowNumber,
       holderName: holder.text,
       holderKey: holder.key,
       roleLabel: roleLabel.text || null,
       title: title.text,
       titleKey: title.key,
-      category: readCategory(getCell(cells, categoryIndex)) || title.category,
+      category: readCategory(cells) ?? title.category,
       issuer: issuer.text || null,
       issuerKey: issuer.key,
       identifier: number.identifier,
@@ -149,16 +163,16 @@ export function readRows(
   }
 
   function addRow(cells: Cells, rowNumber: number): void {
-    const holder = readHolder(getHolderCell(cells));
+    const holder = readHolder(cells);
     const problem = findRowProblem(cells, holder);
     if (problem !== null) {
       errors.push({ rowNumber, message: problem });
       return;
     }
     if (holder.text !== '') holderKeys.add(holder.key);
-    credentials.forEach((credential, index) => {
+    credentialReaders.forEach((credential) => {
       if (isGrid && !hasCredential(cells, credential)) return;
-      const message = addCredential(cells, rowNumber, holder, credential, index);
+      const message = addCredential(cells, rowNumber, holder, credential);
       if (message === null) return;
       errors.push({
         rowNumber,
@@ -168,7 +182,8 @@ export function readRows(
   }
 
   sheetRows.forEach((cells, rowIndex) => {
-    if (rowIndex <= headerRowIndex || !isFilledRow(cells) || isRepeatedHeader(cells)) return;
+    if (rowIndex <= headerRowIndex || !cells.some(hasCachedContent) || isRepeatedHeader(cells))
+      return;
     filledRowCount += 1;
     addRow(cells, rowIndex + 1);
   });

@@ -1,6 +1,6 @@
 import { getRedactedTitle, listIdentifiers } from '../credential/identifierMasking';
-import { getCurrentPeriod, getPeriods } from '../record/accessors';
-import { listEntries } from '../record/shardedCollection';
+import { getCurrentPeriod } from '../record/accessors';
+import { getShard, listEntries } from '../record/shardedCollection';
 import type { Credential, Holder, Period, Records } from '../record/types';
 import { createCachedNormalizer, normalizeText } from '../text/normalizeText';
 import type { ImportRow } from './types';
@@ -12,8 +12,7 @@ export interface StoredCredential {
   holderKey: string;
   titleKey: string;
   issuerKey: string;
-  /** The current number first, then the earlier ones. */
-  numberKeys: readonly string[];
+
   expiryKey: string;
   isArchived: boolean;
 }
@@ -32,6 +31,11 @@ export function toNumberKey(identifier: string): string {
   return normalizeText(identifier).replace(/[ \-‐-―._/]+/g, '') || identifier;
 }
 
+/** The current number first, then the earlier ones. */
+export function listNumberKeys({ credential, periods }: StoredCredential): string[] {
+  return listIdentifiers(credential, periods).map(toNumberKey);
+}
+
 /** Keyed by normalized name. Of two holders with one name, an active one is preferred. */
 export function indexHoldersByName(records: Records): Map<string, Holder> {
   const holders = new Map<string, Holder>();
@@ -48,13 +52,18 @@ export function listStoredCredentials(
   hasMaskedTitles: boolean,
 ): StoredCredential[] {
   const normalize = createCachedNormalizer();
-  const holders = new Map(listEntries(records.holders).map((holder) => [holder.id, holder]));
+  const holders = new Map(
+    listEntries(records.holders).map(({ id, name, archived }) => [
+      id,
+      { archived, key: normalizeText(name) },
+    ]),
+  );
   const archived: StoredCredential[] = [];
   const active: StoredCredential[] = [];
-  listEntries(records.credentials).forEach((credential) => {
+
+  function addStoredCredential(credential: Credential, periods: readonly Period[]): void {
     const holder = holders.get(credential.holderId);
     if (!holder) return;
-    const periods = getPeriods(records, credential.id);
     const period = getCurrentPeriod(periods);
     const isArchived = credential.archived || holder.archived;
     // A masked export also masks a number inside a title.
@@ -62,13 +71,18 @@ export function listStoredCredentials(
     (isArchived ? archived : active).push({
       credential,
       periods,
-      holderKey: normalize(holder.name),
+      holderKey: holder.key,
       titleKey: normalize(title),
       issuerKey: normalize(credential.issuer ?? ''),
-      numberKeys: listIdentifiers(credential, periods).map(toNumberKey),
       expiryKey: period ? (period.expiryDate ?? NO_EXPIRY_KEY) : PLACEHOLDER_EXPIRY_KEY,
       isArchived,
     });
+  }
+
+  // A credential's periods are in the shard of the same index, which saves hashing each id.
+  records.credentials.forEach((shard, shardIndex) => {
+    const periodShard = getShard(records.periods, shardIndex);
+    Object.values(shard).forEach((item) => addStoredCredential(item, periodShard[item.id] ?? []));
   });
   return archived.concat(active);
 }
