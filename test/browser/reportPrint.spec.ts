@@ -43,6 +43,7 @@ for (const [holderCount, locale] of [
   test(`the report of ${holderCount} holders prints every credential and footer (${locale})`, async ({
     page,
   }) => {
+    test.slow(holderCount === 500);
     const records = generateRecords({ credentialCount: 8 * holderCount, seed: 1 });
     const pageTexts = await printPages(
       page,

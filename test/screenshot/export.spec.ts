@@ -20,7 +20,7 @@ test('options, result and history', async ({ page, openApp, capture, submitPicke
   await capture('export-forecast');
 
   await page.getByRole('radio', { name: /^CSV register/ }).click();
-  await page.getByRole('button', { name: 'Export CSV register' }).click();
+  await page.getByRole('button', { name: 'Export with full numbers' }).click();
   await page.getByText('Your CSV register is ready').waitFor();
   await capture('export-result');
 

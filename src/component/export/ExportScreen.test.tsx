@@ -57,7 +57,8 @@ test('an export appears under recent exports', async () => {
 test('switching masking off exports full numbers', async () => {
   const { services } = await openExport();
   await press(/^Mask numbers/, 'switch');
-  await exportPdf();
+  await press('Export with full numbers');
+  await screen.findByText('Your PDF report is ready');
   expect(services.pdfRenderer.requests[0]?.html).toContain('ABC12345');
 });
 

@@ -115,7 +115,8 @@ export function ExportScreen({
   }
 
   const { noun, fixedMasking } = EXPORT_FORMATS[options.type];
-  const exportLabel = fixedMasking === false ? 'Export with full numbers' : `Export ${noun}`;
+  const isMasked = fixedMasking ?? options.isMasked;
+  const exportLabel = isMasked ? `Export ${noun}` : 'Export with full numbers';
   const footer = (
     <>
       <ErrorBanner message={errorMessage} />
