@@ -103,7 +103,7 @@ test('promotion', async ({ page, openApp, capture }) => {
   await openPlanner(page, /^Registered nurse/);
   await capture('planner-locked');
   await clickButton(page, /^Watch an ad/);
-  for (const [slideIndex, title] of ['Know who is', 'Five reminders', 'Answer any'].entries()) {
+  for (const [slideIndex, title] of ['Know who is', 'Five reminders', 'Reports in'].entries()) {
     await page.getByRole('heading', { name: title }).waitFor();
     await page.evaluate("lanyardServices.appLifecycle.emit('inactive')");
     await capture(`promotion-${slideIndex + 1}`);

@@ -20,7 +20,7 @@ import { TimelineRow, timelineStyles } from './TimelineRow';
 import { useAdUnlock } from './useAdUnlock';
 
 const NO_AD_MESSAGE = 'No ad available now, try later';
-const DISMISSED_MESSAGE = 'Watch the ad to the end to unlock the planner.';
+const DISMISSED_MESSAGE = 'Watch the ad to the end to unlock.';
 
 function LockedStepRow({ kind }: { kind: PlannerStepKind }): ReactElement {
   const { neutral } = useTheme().colors.tone;
@@ -75,7 +75,7 @@ export function LockedPlanner(props: PlannerProps): ReactElement {
       <Banner
         tone="accent"
         title="Renew in three steps"
-        message="Get a date for each step and tick them off. One short ad unlocks this credential, future renewals included. Pro unlocks them all."
+        message="Get a date for each step and mark it done. One short ad unlocks this credential, future renewals included. Pro unlocks them all."
       />
       <View>
         {PLANNER_STEP_KINDS.map((kind) => (

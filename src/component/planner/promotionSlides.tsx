@@ -21,7 +21,7 @@ export interface PromotionSlide {
 
 export const PROMOTION_SLIDES: PromotionSlide[] = [
   {
-    title: 'Know who is ready to work',
+    title: 'Know who is ready',
     message: 'Add your whole team, set what each role needs, and see every gap.',
     rows: [
       { icon: Zap, title: 'Electrician', trailing: <StateBadge state="ready" /> },
@@ -39,7 +39,7 @@ export const PROMOTION_SLIDES: PromotionSlide[] = [
     })),
   },
   {
-    title: 'Answer any request in a minute',
+    title: 'Reports in a few taps',
     message: 'Send a dated report to a client or an auditor, with numbers masked.',
     rows: [
       { icon: FileText, title: 'PDF report', subtitle: 'Who is ready, and until when' },

@@ -25,7 +25,7 @@ const NOTICES: Record<BillingOutcome, Notice> = {
     tone: 'expiring',
     icon: Clock,
     title: 'Waiting for approval',
-    message: 'Pro starts once the payment is approved. Open Lanyard when it is.',
+    message: 'Once the payment is approved, open Lanyard and Pro will start.',
   },
   cancelled: {
     tone: 'neutral',

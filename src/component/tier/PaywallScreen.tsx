@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PackageId } from '../../api/Billing';
 import type { PaywallReason } from '../../domain/tier/paywallReason';
 import { selectIsPro } from '../../store/selectors';
@@ -13,7 +13,7 @@ import { spacing } from '../common/theme';
 import { useToast } from '../common/toast/useToast';
 import { useAppSelector } from '../hook/storeHooks';
 import type { LegalPage } from '../legal/legalDocuments';
-import { getOutcomeTitle } from './BillingNotice';
+import { BillingNotice, getOutcomeTitle } from './BillingNotice';
 import { HEADLINES, PRO_BENEFITS } from './paywallCopy';
 import { PurchasePanel } from './PurchasePanel';
 import { useBillingRequest } from './useBillingRequest';
@@ -38,6 +38,9 @@ export function PaywallScreen({ reason, onOpenLegal, onClose }: Props): ReactEle
   const request = useBillingRequest();
   const [selectedId, setSelectedId] = useState<PackageId>('monthly');
 
+  // The form that opened the paywall stays mounted, and its field would keep the keyboard open.
+  useEffect(() => Keyboard.dismiss(), []);
+
   const closeWithConfirmation = useEffectEvent(() => {
     onClose();
     const outcome = request.outcome === 'restored' ? 'restored' : 'purchased';
@@ -50,6 +53,7 @@ export function PaywallScreen({ reason, onOpenLegal, onClose }: Props): ReactEle
 
   const { title, subtitle } = HEADLINES[reason];
   const isPanelPinned = height / fontScale >= MIN_PINNED_PANEL_WINDOW_HEIGHT;
+  const hasNotice = request.outcome !== null || request.errorMessage !== null;
   const panel = (
     <PurchasePanel
       query={query}
@@ -73,7 +77,14 @@ export function PaywallScreen({ reason, onOpenLegal, onClose }: Props): ReactEle
           style={styles.restoreButton}
         />
       }
-      footer={isPanelPinned && panel}
+      footer={
+        (isPanelPinned || hasNotice) && (
+          <>
+            <BillingNotice request={request} />
+            {isPanelPinned && panel}
+          </>
+        )
+      }
     >
       <View style={styles.headline}>
         <Badge tone="card" label="Lanyard Pro" style={styles.badge} />

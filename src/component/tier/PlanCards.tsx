@@ -21,7 +21,8 @@ interface UsageProps {
 
 function UsageMeter({ label, count, limit }: UsageProps): ReactElement {
   const { colors } = useTheme();
-  const usage = `${formatNumber(count)} of ${limit}`;
+  const isOverLimit = count > limit;
+  const usage = isOverLimit ? `${formatNumber(count)} (limit ${limit})` : `${count} of ${limit}`;
   return (
     <View accessible style={styles.meter}>
       <View style={styles.meterLabels}>
@@ -30,7 +31,7 @@ function UsageMeter({ label, count, limit }: UsageProps): ReactElement {
       </View>
       <ProgressBar
         fraction={count / limit}
-        color={count > limit ? colors.tone.expiring.chart : colors.accent}
+        color={isOverLimit ? colors.tone.expiring.chart : colors.accent}
       />
     </View>
   );

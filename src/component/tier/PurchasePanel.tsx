@@ -8,7 +8,6 @@ import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { spacing, useTheme } from '../common/theme';
 import type { LegalPage } from '../legal/legalDocuments';
-import { BillingNotice } from './BillingNotice';
 import { PackageOptions } from './PackageOptions';
 import { STORE_NAME } from './storeName';
 import type { BillingRequest } from './useBillingRequest';
@@ -26,7 +25,6 @@ export function PurchasePanel({ query, onOpenLegal, ...optionProps }: Props): Re
   const { colors } = useTheme();
   return (
     <View style={styles.panel}>
-      <BillingNotice request={optionProps.request} />
       {query.status === 'loading' && (
         <Card style={styles.loadingCard}>
           <ActivityIndicator aria-hidden color={colors.accent} />
