@@ -9,7 +9,7 @@ async function openGrid(page: Page) {
 test('renders only the rows near the viewport at 5,000 credentials', async ({ page, openApp }) => {
   await openApp({ scenario: 'large' });
   await openGrid(page);
-  await expect(page.getByText(/of 625 holders/)).toBeVisible();
+  await expect(page.getByText(/of 625 are ready/)).toBeVisible();
   const cells = page.locator('[aria-label*=", Trade license: "]');
   await cells.first().hover();
 
@@ -28,6 +28,8 @@ test('keeps the names and the header in place while it scrolls', async ({ page, 
   await page.mouse.wheel(2000, 0);
 
   await expect(page.getByLabel(/^Wes Tanaka, Background check/)).toBeInViewport();
-  await expect(page.getByLabel(/^Wes Tanaka, Older version/)).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByLabel(/^Wes Tanaka, Subcontractor, Older version/)).toBeInViewport({
+    ratio: 0.9,
+  });
   await expect(page.getByText('Background check', { exact: true }).last()).toBeInViewport();
 });

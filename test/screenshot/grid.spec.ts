@@ -33,3 +33,12 @@ test('grid without holders', async ({ page, openApp, capture }) => {
   await page.getByRole('radio', { name: 'Grid' }).click();
   await capture('grid-empty');
 });
+
+test('grid in a low window', async ({ page, openApp, capture }) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await openApp({ scenario: 'team' });
+  await page.getByRole('tab', { name: 'Holders' }).click();
+  await page.getByRole('radio', { name: 'Grid' }).click();
+  await page.getByRole('button', { name: /^Elif Şahin, Trade license/ }).scrollIntoViewIfNeeded();
+  await capture('grid-low-window');
+});

@@ -8,6 +8,7 @@ import { formatNumber } from '../../domain/text/formatCount';
 import { STATE_ICONS } from '../common/icons';
 import { Text } from '../common/Text';
 import { PRESSED_OPACITY, spacing, useTheme } from '../common/theme';
+import type { GridMetrics } from './gridMetrics';
 
 const CELL_ICONS = { ...STATE_ICONS, archived: Archive };
 
@@ -15,11 +16,11 @@ interface Props {
   row: GridRow;
   column: GridColumn;
   dates: GridDates;
-  width: number;
+  metrics: GridMetrics;
   onPress(): void;
 }
 
-export function CredentialCell({ row, column, dates, width, onPress }: Props): ReactElement {
+export function CredentialCell({ row, column, dates, metrics, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const cell = row.cells.get(column.key);
   const tone = !cell || cell.state === 'archived' ? 'neutral' : cell.state;
@@ -31,16 +32,20 @@ export function CredentialCell({ row, column, dates, width, onPress }: Props): R
       role="button"
       aria-label={describeCell(row, column, dates)}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.cell, { width }, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.cell,
+        { width: metrics.columnWidth },
+        pressed && styles.pressed,
+      ]}
     >
       <View style={[styles.pill, isProblem && { backgroundColor: colors.tone[tone].background }]}>
-        <View style={styles.state}>
+        <View style={metrics.isCompact ? styles.stackedState : styles.state}>
           {Icon && <Icon size={16} color={colors.tone[tone].text} />}
           <Text
             tone={isProblem ? tone : 'secondary'}
             weight={isProblem ? 'semiBold' : 'medium'}
             numberOfLines={2}
-            style={styles.text}
+            style={metrics.isCompact ? styles.compactText : styles.text}
           >
             {cell ? getCellText(cell, dates) : emptyText}
           </Text>
@@ -66,5 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
   },
   state: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stackedState: { alignItems: 'center', gap: 2, paddingVertical: spacing.xs },
+  compactText: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
   text: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
 });

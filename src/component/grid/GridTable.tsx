@@ -57,7 +57,7 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
             tone="secondary"
             align="center"
             numberOfLines={3}
-            style={styles.headingText}
+            style={[styles.headingText, metrics.isCompact && styles.compactHeadingText]}
           >
             {title}
           </Text>
@@ -114,4 +114,5 @@ const styles = StyleSheet.create({
   holderHeading: { paddingLeft: spacing.md },
   heading: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   headingText: { lineHeight: 16 },
+  compactHeadingText: { fontSize: 12 },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type Animated } from 'react-native';
 import type { GridColumn, GridRow } from '../../domain/grid/buildGrid';
-import type { GridDates } from '../../domain/grid/describeGrid';
+import { describeProblems, type GridDates } from '../../domain/grid/describeGrid';
 import { Avatar } from '../common/Avatar';
 import { Text } from '../common/Text';
 import { spacing, useTheme } from '../common/theme';
@@ -23,11 +23,20 @@ interface Props extends GridCallbacks {
   scrollOffset: Animated.Value;
 }
 
+const OUTDATED_TEXT = 'Older version';
+
+/** In a table that scrolls, the problems may be out of view, so the name carries their count. */
+function getWarning(row: GridRow, { isScrollable }: GridMetrics): string | null {
+  if (row.isOutdated) return OUTDATED_TEXT;
+  return isScrollable && !row.isReady ? describeProblems(row) : null;
+}
+
 export const GridTableRow = memo(function GridTableRow(props: Props): ReactElement {
   const { row, columns, dates, metrics, scrollOffset } = props;
-  const { holder, isOutdated } = row;
+  const { holder } = row;
   const { colors } = useTheme();
-  const subtitle = isOutdated ? 'Older version' : holder.roleLabel;
+  const warning = getWarning(row, metrics);
+  const subtitle = warning ?? holder.roleLabel;
 
   function openCell(column: GridColumn): void {
     const cell = row.cells.get(column.key);
@@ -42,7 +51,12 @@ export const GridTableRow = memo(function GridTableRow(props: Props): ReactEleme
       <FixedCell metrics={metrics} scrollOffset={scrollOffset}>
         <Pressable
           role="button"
-          aria-label={[holder.name, subtitle, row.isReady ? 'all ready' : 'needs attention']
+          aria-label={[
+            holder.name,
+            holder.roleLabel,
+            row.isOutdated && OUTDATED_TEXT,
+            describeProblems(row),
+          ]
             .filter(Boolean)
             .join(', ')}
           onPress={() => props.onOpenHolder(holder.id)}
@@ -51,21 +65,17 @@ export const GridTableRow = memo(function GridTableRow(props: Props): ReactEleme
             pressed && { backgroundColor: colors.surfaceMuted },
           ]}
         >
-          {metrics.hasAvatar && <Avatar name={holder.name} size={38} />}
+          {!metrics.isCompact && <Avatar name={holder.name} size={38} />}
           <View style={styles.holderText}>
             <Text
               variant="rowTitle"
               numberOfLines={2}
-              style={!metrics.hasAvatar && styles.compactName}
+              style={metrics.isCompact && styles.compactName}
             >
               {holder.name}
             </Text>
             {subtitle !== null && (
-              <Text
-                variant="caption"
-                tone={isOutdated ? 'expiring' : 'secondary'}
-                numberOfLines={1}
-              >
+              <Text variant="caption" tone={warning ? 'expiring' : 'secondary'} numberOfLines={1}>
                 {subtitle}
               </Text>
             )}
@@ -78,7 +88,7 @@ export const GridTableRow = memo(function GridTableRow(props: Props): ReactEleme
           row={row}
           column={column}
           dates={dates}
-          width={metrics.columnWidth}
+          metrics={metrics}
           onPress={() => openCell(column)}
         />
       ))}

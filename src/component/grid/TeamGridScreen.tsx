@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Table from 'lucide-react-native/icons/table';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CalendarDate } from '../../domain/date/types';
 import { describeReadiness } from '../../domain/grid/describeGrid';
 import { selectGrid, selectGridScopes, type GridScope } from '../../store/grid/gridSelectors';
@@ -18,6 +18,9 @@ import { GridTable } from './GridTable';
 import type { GridCallbacks } from './GridTableRow';
 
 const EMPTY_SCOPE: GridScope = { template: null, holders: [] };
+/** In a lower window, or at a large font size, a fixed header would leave no room for rows. */
+const MIN_HEIGHT_FOR_FIXED_HEADER = 560;
+const SCROLLING_TABLE_HEIGHT_FRACTION = 0.7;
 
 interface Props extends GridCallbacks {
   renderHeader(subtitle: string, onExport?: () => void): ReactNode;
@@ -32,6 +35,7 @@ function getScopeId({ template }: GridScope): string | null {
 export function TeamGridScreen(props: Props): ReactElement {
   const { renderHeader, onOpenTemplates, onExport, ...callbacks } = props;
   const layout = useLayout();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const currentDate = useAppSelector(selectCurrentDate);
   const scopes = useAppSelector(selectGridScopes);
   const [chosenScopeId, setChosenScopeId] = useState<string | null>();
@@ -93,41 +97,48 @@ export function TeamGridScreen(props: Props): ReactElement {
     );
   }
 
+  const header = (
+    <View style={styles.header}>
+      {renderHeader(
+        describeReadiness(grid.rows, dates, layout === 'phone'),
+        grid.rows.length > 0 ? exportHolders : undefined,
+      )}
+      {scope !== EMPTY_SCOPE && (
+        <View style={styles.filters}>
+          <GridFilters
+            scopes={scopes}
+            scope={scope}
+            dates={dates}
+            isProblemsOnly={isProblemsOnly}
+            onChangeScope={(chosenScope) => setChosenScopeId(getScopeId(chosenScope))}
+            onChangeForecastDate={setForecastDate}
+            onChangeProblemsOnly={setIsProblemsOnly}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  const isHeaderFixed = windowHeight / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
+  const tableHeight = windowHeight * SCROLLING_TABLE_HEIGHT_FRACTION;
   return (
     <Screen
       isFullWidth
-      isScrollable={!isTableShown}
+      isScrollable={!isTableShown || !isHeaderFixed}
       hasBottomInset={layout === 'tabletWide'}
-      header={
-        <>
-          {renderHeader(
-            describeReadiness(grid.rows, dates),
-            grid.rows.length > 0 ? exportHolders : undefined,
-          )}
-          {scope !== EMPTY_SCOPE && (
-            <View style={styles.filters}>
-              <GridFilters
-                scopes={scopes}
-                scope={scope}
-                dates={dates}
-                isProblemsOnly={isProblemsOnly}
-                onChangeScope={(chosenScope) => setChosenScopeId(getScopeId(chosenScope))}
-                onChangeForecastDate={setForecastDate}
-                onChangeProblemsOnly={setIsProblemsOnly}
-              />
-            </View>
-          )}
-        </>
-      }
+      header={isHeaderFixed && header}
     >
+      {!isHeaderFixed && header}
       {isTableShown ? (
-        <GridTable
-          key={getScopeId(scope)}
-          columns={grid.columns}
-          rows={rows}
-          dates={dates}
-          {...callbacks}
-        />
+        <View style={isHeaderFixed ? styles.table : { height: tableHeight }}>
+          <GridTable
+            key={getScopeId(scope)}
+            columns={grid.columns}
+            rows={rows}
+            dates={dates}
+            {...callbacks}
+          />
+        </View>
       ) : (
         renderEmptyState()
       )}
@@ -135,4 +146,8 @@ export function TeamGridScreen(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: spacing.xs, marginBottom: -spacing.xs } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  filters: { gap: spacing.xs, marginBottom: -spacing.xs },
+  table: { flex: 1 },
+});

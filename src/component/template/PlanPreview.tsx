@@ -88,7 +88,7 @@ export function PlanPreview({ summary, isSingleHolder }: Props): ReactElement {
         icon={Link}
         tone="accent"
         label="linked"
-        explanation="Already entered with the same title and category"
+        explanation="Matched by title and category"
         entries={summary.linked}
         isSingleHolder={isSingleHolder}
       />
@@ -96,7 +96,7 @@ export function PlanPreview({ summary, isSingleHolder }: Props): ReactElement {
         icon={Unlink}
         tone="neutral"
         label="unlinked"
-        explanation="No longer required. Dates and evidence are kept."
+        explanation="Kept, but no longer required"
         entries={summary.unlinked}
         isSingleHolder={isSingleHolder}
       />

@@ -93,6 +93,11 @@ export function RequirementListField({ value, errorMessage, onChange }: Props): 
         </Text>
       )}
       <FieldError message={errorMessage} />
+      {value.length > 0 && (
+        <Text variant="caption" tone="secondary">
+          Tap a requirement to edit or remove it.
+        </Text>
+      )}
     </Section>
   );
 }

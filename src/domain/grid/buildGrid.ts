@@ -29,6 +29,8 @@ export interface GridRow {
   holder: Holder;
   /** Keyed by `GridColumn.key`. */
   cells: ReadonlyMap<string, GridCell>;
+  /** The number of columns in which the holder is not ready. */
+  problemCount: number;
   isOutdated: boolean;
   isReady: boolean;
 }
@@ -126,14 +128,15 @@ export function buildGrid(sources: GridSources): Grid {
 
   const rows = holders.map((holder): GridRow => {
     const cells = buildCells(rowsByHolder.get(holder.id) ?? [], getColumnKey, dates);
+    const problemCount =
+      [...cells.values()].filter((cell) => cell.state !== 'ready').length +
+      requiredColumns.filter((column) => !cells.has(column.key)).length;
     return {
       holder,
       cells,
+      problemCount,
       isOutdated: template !== null && isOnOlderVersion(holder, template),
-      isReady:
-        cells.size > 0 &&
-        [...cells.values()].every((cell) => cell.state === 'ready') &&
-        requiredColumns.every((column) => cells.has(column.key)),
+      isReady: cells.size > 0 && problemCount === 0,
     };
   });
   const hasOtherCells = rows.some((row) => row.cells.has(OTHER_COLUMN.key));

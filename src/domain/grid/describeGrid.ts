@@ -13,15 +13,25 @@ export interface GridDates {
   asOfDate: CalendarDate;
 }
 
-/** Returns `4 of 8 holders are ready on everything`. */
-export function describeReadiness(rows: readonly GridRow[], dates: GridDates): string {
+/** Returns `4 of 8 holders are ready on everything`, or `4 of 8 are ready` when `isShort`. */
+export function describeReadiness(
+  rows: readonly GridRow[],
+  { currentDate, asOfDate }: GridDates,
+  isShort: boolean,
+): string {
   if (rows.length === 0) return formatCount(0, 'holder');
   const readyCount = rows.filter((row) => row.isReady).length;
-  const subject = `${formatNumber(readyCount)} of ${formatCount(rows.length, 'holder')}`;
-  if (dates.asOfDate > dates.currentDate) {
-    return `${subject} will be ready on ${formatNearDate(dates.asOfDate, dates.currentDate)}`;
-  }
-  return `${subject} ${readyCount === 1 || rows.length === 1 ? 'is' : 'are'} ready on everything`;
+  const presentVerb = readyCount === 1 ? 'is' : 'are';
+  const verb = asOfDate > currentDate ? 'will be' : presentVerb;
+  return isShort
+    ? `${formatNumber(readyCount)} of ${formatNumber(rows.length)} ${verb} ready`
+    : `${formatNumber(readyCount)} of ${formatCount(rows.length, 'holder')} ${verb} ready on everything`;
+}
+
+/** Returns `All ready` or `2 problems`. */
+export function describeProblems({ isReady, problemCount }: GridRow): string {
+  if (isReady) return 'All ready';
+  return problemCount === 0 ? 'No credentials' : formatCount(problemCount, 'problem');
 }
 
 /** Returns the short text inside a cell. */

@@ -16,13 +16,13 @@ function describeValidity(validityMonths: number): string {
     : formatCount(validityMonths, 'month');
 }
 
-/** Returns `Insurance · Needs evidence · Valid 1 year`. */
+/** Returns `Insurance · Needs evidence · 1 year`. */
 export function describeRequirement(requirement: Omit<Requirement, 'requirementKey'>): string {
   const { category, evidenceRequired, validityMonths } = requirement;
   return joinDetails(
     CATEGORY_LABELS[category],
     evidenceRequired && 'Needs evidence',
-    validityMonths !== null && `Valid ${describeValidity(validityMonths)}`,
+    validityMonths !== null && describeValidity(validityMonths),
   );
 }
 

@@ -55,6 +55,22 @@ function findLongestValid(records: Records, candidates: Credential[]): Credentia
   )[0];
 }
 
+/** Returns one credential per requirement key, and prefers an active one. */
+function indexLinkedCredentials(
+  credentials: readonly Credential[],
+  requirements: readonly Requirement[],
+): Map<string | null, Credential> {
+  const requiredKeys = new Set<string | null>(requirements.map((item) => item.requirementKey));
+  const linkedByKey = new Map<string | null, Credential>();
+  for (const credential of credentials) {
+    const key = credential.requirementKey;
+    if (requiredKeys.has(key) && linkedByKey.get(key)?.archived !== false) {
+      linkedByKey.set(key, credential);
+    }
+  }
+  return linkedByKey;
+}
+
 function planHolder(
   records: Records,
   { requirements }: TemplateVersion,
@@ -62,18 +78,14 @@ function planHolder(
   credentials: readonly Credential[],
   normalizeTitle: (title: string) => string,
 ): HolderPlan {
-  const requiredKeys = new Set<string | null>(requirements.map((item) => item.requirementKey));
-  const linkedByKey = new Map<string | null, Credential>();
+  const linkedByKey = indexLinkedCredentials(credentials, requirements);
   const candidatesByTitle = new Map<string, Credential[]>();
   for (const credential of credentials) {
-    if (requiredKeys.has(credential.requirementKey)) {
-      linkedByKey.set(credential.requirementKey, credential);
-    } else if (!credential.archived) {
-      const titleKey = normalizeTitle(credential.title);
-      const candidates = candidatesByTitle.get(titleKey);
-      if (candidates) candidates.push(credential);
-      else candidatesByTitle.set(titleKey, [credential]);
-    }
+    if (credential.archived || linkedByKey.get(credential.requirementKey) === credential) continue;
+    const titleKey = normalizeTitle(credential.title);
+    const candidates = candidatesByTitle.get(titleKey);
+    if (candidates) candidates.push(credential);
+    else candidatesByTitle.set(titleKey, [credential]);
   }
 
   const plan: HolderPlan = {

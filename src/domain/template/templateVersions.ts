@@ -3,7 +3,7 @@ import { getEntry } from '../record/shardedCollection';
 import type { Holder, Records, Template, TemplateVersion } from '../record/types';
 
 export function getLatestVersion(template: Template): TemplateVersion {
-  const version = template.versions.at(-1);
+  const version = template.versions[template.versions.length - 1];
   if (!version) throw new Error(`The template with id=${template.id} has no version.`);
   return version;
 }
