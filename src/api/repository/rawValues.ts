@@ -3,7 +3,7 @@ import type { KeyValueStore } from '../KeyValueStore';
 import { getRecoveryDirectory } from './snapshotFiles';
 import { RECORD_KEYS, SCHEMA_VERSION_KEY } from './storageKeys';
 
-export type RawValues = ReadonlyMap<string, string>;
+type RawValues = ReadonlyMap<string, string>;
 
 const KEYS_PER_FILE = 16;
 

@@ -17,7 +17,7 @@ import type { FileStore } from '../FileStore';
 const TARGET_FILE_LENGTH = 500_000;
 
 /** Receives a fraction from 0 to 1. A rejection stops the work. */
-export type ProgressListener = (fraction: number) => Promise<void>;
+type ProgressListener = (fraction: number) => Promise<void>;
 
 export async function computeChecksum(
   fileStore: FileStore,

@@ -41,12 +41,7 @@ export function RestorePassphraseStep(props: Props): ReactNode {
   return (
     <Screen
       header={header}
-      footer={
-        <>
-          <Button label="Open backup" isLoading={task.isRunning} onPress={submit} />
-          <Button variant="text" label="Choose another file" onPress={onChooseAgain} />
-        </>
-      }
+      footer={<Button label="Open backup" isLoading={task.isRunning} onPress={submit} />}
     >
       <ListGroup>
         <ListRow icon={FileLock} title={fileName ?? 'Backup'} subtitle="Passphrase protected" />
@@ -62,6 +57,7 @@ export function RestorePassphraseStep(props: Props): ReactNode {
         onSubmitEditing={() => submit()}
       />
       <ErrorBanner message={task.errorMessage} />
+      <Button variant="text" label="Choose another file" onPress={onChooseAgain} />
     </Screen>
   );
 }

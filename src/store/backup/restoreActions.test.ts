@@ -61,6 +61,16 @@ test('a restore schedules the reminders', async () => {
   expect(services.notifier.pending.size).toBe(2);
 });
 
+test('over the free limits a reminder that passed before the restore moves to the next one', async () => {
+  const services = createOtherDeviceServices();
+  // First aid expires on January 30, and its free reminder was due on January 16.
+  services.clock.setNow('2027-01-20T14:00:00Z');
+  const bytes = await saveBackup(await createCrewStore());
+  await restoreBackupBytes(await createTestStore({ services }), bytes);
+  const fireTimes = [...services.notifier.pending.values()].map(({ fireAt }) => fireAt);
+  expect(fireTimes).toContain(Date.parse('2027-01-23T15:00:00Z'));
+});
+
 test('a Pro backup does not make a free device Pro', async () => {
   const { getRecords } = await restoreCrewOnNewDevice();
   expect(getRecords().entitlement.isPro).toBe(false);

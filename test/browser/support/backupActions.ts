@@ -10,6 +10,8 @@ export function clickButton(page: Page, name: string | RegExp): Promise<void> {
 
 export async function openSettingsRow(page: Page, name: RegExp): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
+  const isTablet = page.viewportSize()!.width >= 700;
+  if (isTablet) await clickButton(page, 'Backup and data');
   await clickButton(page, name);
 }
 
