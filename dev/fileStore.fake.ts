@@ -26,7 +26,7 @@ interface FakeFileStoreOptions {
   onChange?: (path: string, bytes: Uint8Array | null) => void;
 }
 
-export function getParentDirectory(path: string): string {
+function getParentDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 

@@ -37,3 +37,9 @@ body {
 svg {
   flex-shrink: 0;
 }
+
+/* A phone keeps the layout of a covered screen. Without one, a virtualized list mounts every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -49,6 +49,7 @@ export interface TemplateSample {
 export interface RecordsSample {
   isPro?: boolean;
   now?: Instant;
+  utcOffsetMinutes?: number;
   holders?: HolderSample[];
   templates?: TemplateSample[];
 }
@@ -128,8 +129,18 @@ function addHolderSample(draft: RecordsDraft, sample: HolderSample): void {
 
 /** Builds records through the app's own change functions. */
 export function buildRecords(sample: RecordsSample): Records {
-  const { isPro = false, now = DEFAULT_NOW, holders = [], templates = [] } = sample;
-  const draft = new RecordsDraft(EMPTY_RECORDS, now, createFakeIdGenerator(ID_SEED));
+  const {
+    isPro = false,
+    now = DEFAULT_NOW,
+    utcOffsetMinutes = -360,
+    holders = [],
+    templates = [],
+  } = sample;
+  const draft = new RecordsDraft(
+    EMPTY_RECORDS,
+    { now, utcOffsetMinutes },
+    createFakeIdGenerator(ID_SEED),
+  );
   draft.update('entitlement', { isPro, lastEntitlementCheck: now });
   for (const template of templates) addTemplateSample(draft, template);
   for (const holder of holders) addHolderSample(draft, holder);

@@ -19,7 +19,7 @@ function overrideMethods<Service extends object>(
 
 /** Android reports `background` for any system UI, so the app lock needs to know who opened it. */
 export function trackSystemUi(services: Services): TrackedServices {
-  const { adGate, authenticator, billing, clock } = services;
+  const { authenticator, billing, clock } = services;
   const { documentViewer, filePicker, notifier, shareSheet } = services;
   let pendingCallCount = 0;
   let launchedAt = -Infinity;
@@ -46,7 +46,6 @@ export function trackSystemUi(services: Services): TrackedServices {
       pendingCallCount > 0 || Math.abs(clock.getNow() - launchedAt) < LAUNCH_WINDOW_MILLISECONDS,
     services: {
       ...services,
-      adGate: overrideMethods(adGate, { show: () => trackCall(() => adGate.show()) }),
       authenticator: overrideMethods(authenticator, {
         authenticate: (message) => trackCall(() => authenticator.authenticate(message)),
       }),

@@ -67,7 +67,7 @@ export function commitChange<Result>(change: Change<Result>): AppThunk<Result> {
       }
       if (change.requiredFeature) assertFeatureAllowed(previous, change.requiredFeature);
 
-      const draft = new RecordsDraft(previous, services.clock.getNow(), services.createId);
+      const draft = new RecordsDraft(previous, readTime(services.clock), services.createId);
       const result = await change.apply(draft);
       if (status === 'ready' && draft.records === previous) return result;
       if (!change.isLimitExempt) assertWithinLimits(previous, draft.records);

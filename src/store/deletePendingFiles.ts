@@ -2,6 +2,7 @@ import { saveRecords } from '../api/repository/saveRecords';
 import { RecordsDraft } from '../domain/record/RecordsDraft';
 import { listKeyedEntries } from '../domain/record/shardedCollection';
 import { changeCommitted } from './storageSlice';
+import { readTime } from './timeSlice';
 import type { AppThunk } from './types';
 
 function didSucceed(operation: Promise<void>): Promise<boolean> {
@@ -17,7 +18,7 @@ export function deletePendingFiles(): AppThunk {
     queue.enqueue(async () => {
       const { fileStore, keyValueStore, clock, createId } = services;
       const previous = getState().storage.records;
-      const draft = new RecordsDraft(previous, clock.getNow(), createId);
+      const draft = new RecordsDraft(previous, readTime(clock), createId);
       for (const [key, path] of listKeyedEntries(previous.pendingFileDeletions)) {
         if (await didSucceed(fileStore.deletePath(`${fileStore.documentsDirectory}/${path}`))) {
           draft.remove('pendingFileDeletions', key);

@@ -2,13 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Clock } from '../api/Clock';
 import { MIN_DATE } from '../domain/date/calendarDate';
 import { toLocalDate } from '../domain/date/localTime';
-import type { CalendarDate, Instant } from '../domain/date/types';
+import type { CalendarDate, ClockReading } from '../domain/date/types';
 
 /** The clock as the screens see it. It is read again on foreground, each minute and at each save. */
-export interface TimeState {
-  now: Instant;
+export interface TimeState extends ClockReading {
   currentDate: CalendarDate;
-  utcOffsetMinutes: number;
 }
 
 export function readTime(clock: Clock): TimeState {

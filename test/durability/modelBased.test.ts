@@ -1,6 +1,7 @@
 import { buildRecords } from '../../dev/sample/buildRecords';
 import { createSeededRandom } from '../../dev/sample/seededRandom';
 import { getEvidencePath } from '../../src/api/filePaths';
+import { listRecordBlocks, RecordFileReader } from '../../src/domain/backup/recordBlocks';
 import { TierLimitError } from '../../src/domain/error/TierLimitError';
 import {
   findRequirement,
@@ -67,6 +68,13 @@ function expectNotificationsEqualPlan({ app: { services, getRecords } }: Simulat
   expect(pending.filter(isUndelivered)).toEqual(planned.filter(isUndelivered));
 }
 
+function expectRestorableFromBackup({ app }: Simulation) {
+  const records = app.getRecords();
+  const reader = new RecordFileReader();
+  reader.addFile(JSON.stringify(listRecordBlocks(records)));
+  expect(records).toMatchObject(reader.buildRecords(records.settings));
+}
+
 async function runSequence(seed: number) {
   const records = buildRecords({ isPro: true, holders: [{ name: 'Dana' }] });
   const random = createSeededRandom(seed * 7919);
@@ -84,6 +92,7 @@ async function runSequence(seed: number) {
       expectFilesEqualRecords(simulation);
       expectNotificationsEqualPlan(simulation);
     }
+    expectRestorableFromBackup(simulation);
   } catch (error) {
     error.message = `seed=${seed}, steps=${stepNames.join(' ')}\n${error.message}`;
     throw error;

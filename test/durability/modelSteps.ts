@@ -7,6 +7,7 @@ import { deleteEvidenceVersion, saveEvidence } from '../../src/store/evidence/ev
 import * as holderActions from '../../src/store/holder/holderActions';
 import { commitImport, undoImport } from '../../src/store/import/importActions';
 import { reconcileNotifications } from '../../src/store/reminder/reconcileNotifications';
+import { changeDefaultReminderTime } from '../../src/store/reminder/reminderActions';
 import * as templateActions from '../../src/store/template/templateActions';
 import { refreshEntitlement } from '../../src/store/tier/entitlementActions';
 import { readTime } from '../../src/store/timeSlice';
@@ -140,6 +141,8 @@ export const STEPS = {
     const { completed } = await importRow(simulation, holder);
     await simulation.app.run(undoImport(completed));
   }),
+  changeReminderTime: ({ app, random }: Simulation) =>
+    app.run(changeDefaultReminderTime(random.pickItem(['06:00', '09:00', '21:30']))),
   changeSubscription: ({ app, random }: Simulation) => {
     app.services.billing.isPro = random.getInteger(0, 2) > 0;
     return app.run(refreshEntitlement(new AbortController().signal));

@@ -20,7 +20,11 @@ export async function previewCsv(
 }
 
 export function applyPlan(plan: ImportPlan, records: Records) {
-  const draft = new RecordsDraft(records, Date.parse('2027-01-10T14:00:00Z'), createId);
+  const draft = new RecordsDraft(
+    records,
+    { now: Date.parse('2027-01-10T14:00:00Z'), utcOffsetMinutes: -360 },
+    createId,
+  );
   plan.plannedRows.forEach(createRowWriter(draft));
   return draft.records;
 }

@@ -5,6 +5,7 @@ import { toLocalMinute } from '../../src/domain/date/localTime';
 import { listEntries } from '../../src/domain/record/shardedCollection';
 import type { LocalNotification } from '../../src/domain/reminder/types';
 import { reconcileNotifications } from '../../src/store/reminder/reconcileNotifications';
+import { readTime } from '../../src/store/timeSlice';
 import { createTestStore, type TestStore } from './testStore';
 
 interface ReminderSample {
@@ -18,7 +19,7 @@ interface ReminderSample {
 export async function createReminderStore({ isPro, now, timeZone, credentials }: ReminderSample) {
   const services = createFakeServices({ clock: createFakeClock({ now, timeZone }) });
   const holders = [{ name: 'Dana Ruiz', credentials }];
-  const records = buildRecords({ isPro, now: services.clock.getNow(), holders });
+  const records = buildRecords({ isPro, ...readTime(services.clock), holders });
   const testStore = await createTestStore({ records, services });
   await testStore.run(reconcileNotifications());
   const { clock, notifier } = services;

@@ -9,7 +9,7 @@ import { App } from '../../src/App';
 import { EMPTY_RECORDS } from '../../src/domain/record/records';
 import type { Records } from '../../src/domain/record/types';
 
-export const PHONE_SIZE = { width: 390, height: 844 };
+const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1194, height: 834 };
 
 interface RenderOptions {
@@ -18,6 +18,7 @@ interface RenderOptions {
   windowSize?: typeof PHONE_SIZE;
 }
 
+const setRealTimeout = setTimeout;
 let currentQueue = new TaskQueue();
 
 /** Waits for the writes and follow-up work of the rendered app, and for what they render. */
@@ -28,11 +29,15 @@ export async function waitForIdle() {
   });
 }
 
-export function setWindowSize(windowSize: typeof PHONE_SIZE, screenSize = windowSize) {
-  const scale = { scale: 2, fontScale: 1 };
-  act(() =>
-    Dimensions.set({ window: { ...windowSize, ...scale }, screen: { ...screenSize, ...scale } }),
-  );
+/** The tab navigator updates its state from a timer, 32 ms after it mounts or changes tab. */
+export async function waitForTabTransition() {
+  await act(() => new Promise((resolve) => setRealTimeout(resolve, 50)));
+  await waitForIdle();
+}
+
+function setWindowSize(windowSize: typeof PHONE_SIZE) {
+  const size = { ...windowSize, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window: size, screen: size }));
 }
 
 /** Launches the whole app on fake services. `restart` launches it again on the same services. */
@@ -46,7 +51,7 @@ export async function renderApp(options: RenderOptions = {}) {
     currentQueue = new TaskQueue();
     render(<App services={services} queue={currentQueue} />);
     await waitForIdle();
-    await waitForIdle();
+    await waitForTabTransition();
   }
 
   await launch();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { FakeServices } from '../../dev/createFakeServices';
 import type { LifecycleEvent } from '../../src/api/AppLifecycle';
-import { waitForIdle } from './renderApp';
+import { waitForIdle, waitForTabTransition } from './renderApp';
 
 /** Presses the last match, which is the one on the topmost screen or sheet. */
 export async function press(name: string | RegExp, role = 'button') {
@@ -11,8 +11,9 @@ export async function press(name: string | RegExp, role = 'button') {
   await waitForIdle();
 }
 
-export function openTab(name: string) {
-  return press(new RegExp(`^${name}(,|$)`), Platform.OS === 'ios' ? 'button' : 'tab');
+export async function openTab(name: string) {
+  await press(new RegExp(`^${name}(,|$)`), Platform.OS === 'ios' ? 'button' : 'tab');
+  await waitForTabTransition();
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -5,7 +5,7 @@ import type { KeyValueStore } from '../KeyValueStore';
 import { assertRecordStructure } from './assertRecordStructure';
 import { getShardKey, RECORD_KEYS, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from './storageKeys';
 
-export type LoadResult =
+type LoadResult =
   | { status: 'loaded'; records: Records }
   | { status: 'absent' }
   | { status: 'newerSchema' }

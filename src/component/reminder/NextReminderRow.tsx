@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import type { CredentialRow } from '../../domain/credential/credentialRow';
 import { formatDate } from '../../domain/date/formatDate';
+import { toLocalMinute } from '../../domain/date/localTime';
 import type { CalendarDate } from '../../domain/date/types';
 import { formatOffset } from '../../domain/reminder/describeReminder';
 import { buildReminderOverview } from '../../domain/reminder/reminderOverview';
@@ -33,9 +34,12 @@ function explainMissingReminder(
 export function NextReminderRow({ credentialId, expiryDate }: Props): ReactElement | null {
   const context = useReminderContext();
   const row = useAppSelector((state) => selectCredentialRow(state, credentialId));
+  const changedAtMinute = useAppSelector(({ time }) =>
+    toLocalMinute(time.now, () => time.utcOffsetMinutes),
+  );
   if (!row) return null;
 
-  const schedule = { ...row.credential.reminderSchedule, changedAt: context.now };
+  const schedule = { ...row.credential.reminderSchedule, changedAtMinute };
   const reminder =
     expiryDate === null || row.isArchived
       ? undefined

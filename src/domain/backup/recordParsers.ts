@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '../date/localTime';
 import { MAX_EXPIRING_WINDOW_DAYS, MIN_EXPIRING_WINDOW_DAYS } from '../record/limits';
 import {
   CATEGORIES,
@@ -62,6 +63,15 @@ function parseCompletedSteps(value: unknown, fieldName: string): Period['complet
   return Object.fromEntries(kinds.map((kind) => [kind, parseDate(source[kind], kind)]));
 }
 
+function parseRetainedTimes(value: unknown, fieldName: string): ReminderSchedule['retainedTimes'] {
+  return Object.fromEntries(
+    Object.entries(parseObject(value, fieldName)).map(([date, time]) => [
+      parseDate(date, fieldName),
+      parseTimeOfDay(time, fieldName),
+    ]),
+  );
+}
+
 export const parseSettings = createObjectParser<Settings>({
   expiringWindowDays: createIntegerParser(MIN_EXPIRING_WINDOW_DAYS, MAX_EXPIRING_WINDOW_DAYS),
   reminderTime: parseTimeOfDay,
@@ -92,7 +102,8 @@ export const parseCredential = createObjectParser<Credential>({
     freeOffset: parseOffset,
     freeOffsetChosenAt: allowNull(parseInstant),
     time: allowNull(parseTimeOfDay),
-    changedAt: parseInstant,
+    retainedTimes: allowNull(parseRetainedTimes),
+    changedAtMinute: createIntegerParser(-MINUTES_PER_DAY),
   }),
   createdAt: parseInstant,
   updatedAt: parseInstant,

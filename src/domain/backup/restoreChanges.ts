@@ -7,6 +7,7 @@ import {
   listKeyedEntries,
 } from '../record/shardedCollection';
 import type { Evidence, Records } from '../record/types';
+import { applyDowngrade } from '../tier/entitlementChanges';
 import { FREE_CREDENTIAL_LIMIT, FREE_HOLDER_LIMIT, hasProFeatures } from '../tier/tierPolicy';
 
 interface RenamedFile {
@@ -57,8 +58,5 @@ export function replaceRecords(draft: RecordsDraft, records: PortableRecords): v
   for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
     if (!getEntry(records.credentials, credentialId)) draft.remove('plannerUnlocks', credentialId);
   }
-  // As at a subscription expiry, each credential's one free reminder is chosen again from now.
-  if (exceedsFreeTier(records, draft.records)) {
-    draft.update('entitlement', { downgradedAt: draft.now });
-  }
+  if (exceedsFreeTier(records, draft.records)) applyDowngrade(draft);
 }

@@ -54,7 +54,7 @@ export function patchCredential(
 export function restartReminderSchedule(draft: RecordsDraft, credentialId: string): void {
   const { reminderSchedule } = requireCredential(draft.records, credentialId);
   patchCredential(draft, credentialId, {
-    reminderSchedule: { ...reminderSchedule, changedAt: draft.now },
+    reminderSchedule: { ...reminderSchedule, changedAtMinute: draft.localMinute },
   });
 }
 
@@ -80,7 +80,8 @@ export function addCredential(
       freeOffset: DEFAULT_FREE_OFFSET,
       freeOffsetChosenAt: null,
       time: null,
-      changedAt: draft.now,
+      retainedTimes: null,
+      changedAtMinute: draft.localMinute,
     },
     createdAt: draft.now,
     updatedAt: draft.now,

@@ -4,8 +4,8 @@ export const MASK_PREFIX = '••••';
 const VISIBLE_CHARACTER_COUNT = 4;
 
 // People retype a number with other separators: `AB-123 45` and `ab12345` are the same number.
-const SEPARATORS = /[\s\-‐-―._/]/g;
-const OPTIONAL_SEPARATORS = `${SEPARATORS.source}*`;
+export const IDENTIFIER_SEPARATORS = /[\s\-‐-―._/]/g;
+const OPTIONAL_SEPARATORS = `${IDENTIFIER_SEPARATORS.source}*`;
 
 export function maskIdentifier(identifier: string): string {
   const isFullyHidden = identifier.length <= VISIBLE_CHARACTER_COUNT;
@@ -26,7 +26,7 @@ function redactIdentifier(text: string, identifier: string): string {
   // Most titles have no digit, and compiling a pattern per credential is slow.
   if (!/\d/.test(text) && /\d/.test(identifier)) return text;
 
-  const characters = [...identifier.replace(SEPARATORS, '')];
+  const characters = [...identifier.replace(IDENTIFIER_SEPARATORS, '')];
   if (characters.length === 0) return text;
   const pattern = characters
     .map((character) => character.replace(/[\\^$*+?()[\]{}|]/, '\\$&'))

@@ -1,11 +1,8 @@
-import { fromEpochDay, MILLISECONDS_PER_DAY, toEpochDay } from './calendarDate';
-import type { CalendarDate, GetUtcOffsetMinutes, Instant, TimeOfDay } from './types';
+import { fromEpochDay, MILLISECONDS_PER_DAY } from './calendarDate';
+import type { CalendarDate, GetUtcOffsetMinutes, Instant, LocalMinute, TimeOfDay } from './types';
 
 export const MINUTES_PER_DAY = 1440;
 export const MILLISECONDS_PER_MINUTE = 60_000;
-
-/** Wall-clock minutes since 1970-01-01 00:00, in no particular time zone. */
-export type LocalMinute = number;
 
 export function toMinuteOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
@@ -34,8 +31,4 @@ export function toInstant(localMinute: LocalMinute, getOffset: GetUtcOffsetMinut
   const offsetAfter = getOffset(instantBefore);
   const instantAfter = wallClock - offsetAfter * MILLISECONDS_PER_MINUTE;
   return getOffset(instantAfter) === offsetAfter ? instantAfter : instantBefore;
-}
-
-export function getStartOfDay(date: CalendarDate, getOffset: GetUtcOffsetMinutes): Instant {
-  return toInstant(toEpochDay(date) * MINUTES_PER_DAY, getOffset);
 }

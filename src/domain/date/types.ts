@@ -7,5 +7,13 @@ export type TimeOfDay = string;
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 
+/** Wall-clock minutes since 1970-01-01 00:00, in no particular time zone. */
+export type LocalMinute = number;
+
+export interface ClockReading {
+  now: Instant;
+  utcOffsetMinutes: number;
+}
+
 /** Returns the minutes that local time is ahead of UTC at `instant` (Chicago in winter: -360). */
 export type GetUtcOffsetMinutes = (instant: Instant) => number;

@@ -3,7 +3,7 @@ import type { RecordsDraft } from '../record/RecordsDraft';
 import type { ExportRecord, Records } from '../record/types';
 
 // Together these keep a stored value under 1 MB, even when every record falls into one shard.
-export const MAX_EXPORT_RECORD_COUNT = 20;
+const MAX_EXPORT_RECORD_COUNT = 20;
 export const MAX_RECORDED_HOLDER_COUNT = 1000;
 
 /** Newest first. */

@@ -1,16 +1,19 @@
 import type { CredentialRow } from '../credential/credentialRow';
-import { listIdentifiers, redactIdentifiers } from '../credential/identifierMasking';
+import {
+  IDENTIFIER_SEPARATORS,
+  listIdentifiers,
+  redactIdentifiers,
+} from '../credential/identifierMasking';
 import { cacheByText } from './cacheByText';
 
 /** Masks the identifiers in `text`, which belongs to the holder `holderId`. */
 export type Redact = (text: string, holderId: string) => string;
 
-const SEPARATORS = /[\s\-‐-―._/]/g;
 const DIGIT = /\d/;
 const MIN_DISTINCTIVE_LENGTH = 5;
 
 function toSearchKey(text: string): string {
-  return text.replace(SEPARATORS, '').toLowerCase();
+  return text.replace(IDENTIFIER_SEPARATORS, '').toLowerCase();
 }
 
 /**

@@ -1,4 +1,5 @@
-import type { Instant } from '../date/types';
+import { toLocalMinute } from '../date/localTime';
+import type { ClockReading, Instant, LocalMinute } from '../date/types';
 import { PORTABLE_COLLECTION_NAMES, type PortableRecords } from './records';
 import { getEntry, getShard, getShardIndex, type ShardedCollection } from './shardedCollection';
 import type {
@@ -17,12 +18,14 @@ export class RecordsDraft {
   /** Reflects each write at once. Do not pass it to a memoized selector before the commit. */
   records: Records;
   readonly now: Instant;
+  readonly localMinute: LocalMinute;
   readonly createId: () => string;
   private readonly copiedShards = new Set<object>();
 
-  constructor(baseRecords: Records, now: Instant, createId: () => string) {
+  constructor(baseRecords: Records, time: ClockReading, createId: () => string) {
     this.records = baseRecords;
-    this.now = now;
+    this.now = time.now;
+    this.localMinute = toLocalMinute(time.now, () => time.utcOffsetMinutes);
     this.createId = createId;
   }
 

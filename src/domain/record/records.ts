@@ -34,7 +34,12 @@ export const EMPTY_RECORDS: Records = {
   plannerUnlocks: EMPTY_COLLECTION,
   pendingFileDeletions: EMPTY_COLLECTION,
   settings: { expiringWindowDays: 30, reminderTime: '09:00' },
-  entitlement: { isPro: false, lastEntitlementCheck: null, downgradedAt: null },
+  entitlement: {
+    isPro: false,
+    lastEntitlementCheck: null,
+    downgradedAt: null,
+    downgradedAtMinute: null,
+  },
   device: {
     isAppLockEnabled: false,
     hasExplainedNotifications: false,

@@ -1,12 +1,12 @@
 const SHARD_INDEX_BITS = 6;
-export const SHARD_COUNT = 2 ** SHARD_INDEX_BITS;
+const SHARD_COUNT = 2 ** SHARD_INDEX_BITS;
 
 export type Shard<Entry> = Readonly<Record<string, Entry>>;
 
 /** `SHARD_COUNT` shards. Storage has one value per shard, so a change rewrites only its shard. */
 export type ShardedCollection<Entry> = readonly Shard<Entry>[];
 
-export const EMPTY_SHARD: Shard<never> = Object.freeze({});
+const EMPTY_SHARD: Shard<never> = Object.freeze({});
 export const EMPTY_COLLECTION: ShardedCollection<never> = Array.from(
   { length: SHARD_COUNT },
   () => EMPTY_SHARD,

@@ -1,4 +1,4 @@
-import type { CalendarDate, Instant, TimeOfDay } from '../date/types';
+import type { CalendarDate, Instant, LocalMinute, TimeOfDay } from '../date/types';
 import type { ShardedCollection } from './shardedCollection';
 
 export const CATEGORIES = [
@@ -48,8 +48,13 @@ export interface ReminderSchedule {
   freeOffsetChosenAt: Instant | null;
   /** Overrides `Settings.reminderTime`. */
   time: TimeOfDay | null;
-  /** When these choices or the expiry date last changed. */
-  changedAt: Instant;
+  /** Times of day by reminder date, for reminders that a change of the time must not move. */
+  retainedTimes: Readonly<Record<CalendarDate, TimeOfDay>> | null;
+  /**
+   * When the expiry date or `freeOffset` last changed. It is a wall-clock time, as reminders are,
+   * so a change of time zone cannot move it to the other side of one.
+   */
+  changedAtMinute: LocalMinute;
 }
 
 export interface Credential {
@@ -152,6 +157,8 @@ export interface Entitlement {
   /** The time of the last successful store reply. */
   lastEntitlementCheck: Instant | null;
   downgradedAt: Instant | null;
+  /** `downgradedAt` as a wall-clock time, to compare with reminders. */
+  downgradedAtMinute: LocalMinute | null;
 }
 
 export interface DeviceState {

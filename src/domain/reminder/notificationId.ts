@@ -1,4 +1,4 @@
-import type { LocalMinute } from '../date/localTime';
+import type { LocalMinute } from '../date/types';
 
 /** The wall-clock times of the first and last reminder that one notification covers. */
 interface MinuteRange {

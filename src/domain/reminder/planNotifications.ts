@@ -1,5 +1,5 @@
-import { MINUTES_PER_DAY, toLocalMinute, type LocalMinute } from '../date/localTime';
-import type { GetUtcOffsetMinutes, Instant } from '../date/types';
+import { MINUTES_PER_DAY, toLocalMinute } from '../date/localTime';
+import type { GetUtcOffsetMinutes, Instant, LocalMinute } from '../date/types';
 import type { Records } from '../record/types';
 import { describeCredentials, OPEN_APP_CONTENT } from './notificationContent';
 import { formatNotificationId, parseNotificationId } from './notificationId';
@@ -102,8 +102,8 @@ export function planOverdueNotification(
   const entries = [...buildReminderIndex(records, context)]
     .filter(([minute]) => isOverdue(minute))
     .flatMap(([minute, minuteEntries]) =>
-      minuteEntries.filter(({ credential }) =>
-        isMinuteAfter(minute, getScheduleStart(credential.reminderSchedule, context), context),
+      minuteEntries.filter(
+        ({ credential }) => minute > getScheduleStart(credential.reminderSchedule, context),
       ),
     );
   if (entries.length === 0) return null;

@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY, toLocalDate, toMinuteOfDay, toTimeOfDay } from '../dat
 import type { GetUtcOffsetMinutes, TimeOfDay } from '../date/types';
 import { getCurrentPeriod, getPeriods, requireCredential } from '../record/accessors';
 import type { RecordsDraft } from '../record/RecordsDraft';
-import { REMINDER_OFFSETS, type ReminderOffset } from '../record/types';
+import { REMINDER_OFFSETS, type ReminderOffset, type ReminderSchedule } from '../record/types';
 import { listExpiringCredentials } from './reminderIndex';
 import {
   createReminderContext,
@@ -12,16 +12,17 @@ import {
   getScheduleStart,
   isMinuteAfter,
 } from './reminderRules';
-import type { RetainedTimes, StoredReminderSchedule } from './types';
 
-function getSchedule(draft: RecordsDraft, credentialId: string): StoredReminderSchedule {
+type RetainedTimes = ReminderSchedule['retainedTimes'];
+
+function getSchedule(draft: RecordsDraft, credentialId: string): ReminderSchedule {
   return requireCredential(draft.records, credentialId).reminderSchedule;
 }
 
 function patchSchedule(
   draft: RecordsDraft,
   credentialId: string,
-  fields: Partial<StoredReminderSchedule>,
+  fields: Partial<ReminderSchedule>,
 ): void {
   const reminderSchedule = { ...getSchedule(draft, credentialId), ...fields };
   patchCredential(draft, credentialId, { reminderSchedule });
@@ -46,14 +47,14 @@ export function setFreeOffset(
   credentialId: string,
   freeOffset: ReminderOffset,
 ): void {
-  const { now } = draft;
-  patchSchedule(draft, credentialId, { freeOffset, freeOffsetChosenAt: now, changedAt: now });
+  patchSchedule(draft, credentialId, {
+    freeOffset,
+    freeOffsetChosenAt: draft.now,
+    changedAtMinute: draft.localMinute,
+  });
 }
 
-type GetRetainedTimes = (
-  schedule: StoredReminderSchedule,
-  expiryDay: number,
-) => RetainedTimes | undefined;
+type GetRetainedTimes = (schedule: ReminderSchedule, expiryDay: number) => RetainedTimes;
 
 /**
  * Finds the reminders that must keep their time when it changes to `nextTime`. Moving one across
@@ -72,15 +73,16 @@ function createRetentionRule(
 
   return (schedule, expiryDay) => {
     const start = getScheduleStart(schedule, context);
-    let retainedTimes: RetainedTimes | undefined;
+    let retainedTimes: RetainedTimes = null;
     REMINDER_OFFSETS.forEach((offset) => {
       const day = expiryDay - offset;
       const minute = getFireMinute(schedule, day, context);
       const nextMinute = day * MINUTES_PER_DAY + nextMinuteOfDay;
       if (day > currentDay || minute === nextMinute) return;
+      const earlierMinute = Math.min(minute, nextMinute);
       const isRetained =
-        (day === currentDay && !isMinuteAfter(Math.min(minute, nextMinute), now, context)) ||
-        isMinuteAfter(minute, start, context) !== isMinuteAfter(nextMinute, start, context);
+        (day === currentDay && !isMinuteAfter(earlierMinute, now, context)) ||
+        (earlierMinute <= start && start < Math.max(minute, nextMinute));
       if (isRetained)
         retainedTimes = { ...retainedTimes, [fromEpochDay(day)]: toTimeOfDay(minute) };
     });
@@ -100,7 +102,7 @@ export function setCredentialTime(
   const getRetainedTimes = createRetentionRule(draft, nextTime, getOffset);
   const retainedTimes = expiryDate
     ? getRetainedTimes(getSchedule(draft, credentialId), toEpochDay(expiryDate))
-    : undefined;
+    : null;
   patchSchedule(draft, credentialId, { time, retainedTimes });
 }
 
@@ -112,7 +114,7 @@ export function setDefaultTime(
   if (reminderTime === draft.records.settings.reminderTime) return;
   const getRetainedTimes = createRetentionRule(draft, reminderTime, getOffset);
   for (const { credential, expiryDay } of listExpiringCredentials(draft.records)) {
-    const schedule: StoredReminderSchedule = credential.reminderSchedule;
+    const schedule = credential.reminderSchedule;
     if (schedule.time !== null) continue;
     const retainedTimes = getRetainedTimes(schedule, expiryDay);
     if (retainedTimes !== schedule.retainedTimes) {

@@ -1,6 +1,5 @@
 import { toEpochDay } from '../date/calendarDate';
-import type { LocalMinute } from '../date/localTime';
-import type { CalendarDate } from '../date/types';
+import type { CalendarDate, LocalMinute } from '../date/types';
 import { getCurrentPeriod } from '../record/accessors';
 import { getShard, listEntries } from '../record/shardedCollection';
 import type { Credential, Records } from '../record/types';

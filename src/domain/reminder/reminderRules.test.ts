@@ -1,4 +1,5 @@
 import { createFakeClock } from '../../../dev/clock.fake';
+import { toLocalMinute } from '../date/localTime';
 import { EMPTY_RECORDS } from '../record/records';
 import { REMINDER_OFFSETS } from '../record/types';
 import { createReminderContext, listReminders } from './reminderRules';
@@ -21,7 +22,8 @@ function listStatuses(sample: Sample) {
     freeOffset: 30 as const,
     freeOffsetChosenAt: null,
     time: null,
-    changedAt: Date.parse(savedAt),
+    retainedTimes: null,
+    changedAtMinute: toLocalMinute(Date.parse(savedAt), clock.getUtcOffsetMinutes),
   };
   const context = createReminderContext(records, clock.getNow(), clock.getUtcOffsetMinutes);
   return listReminders(schedule, sample.expiryDate, context)

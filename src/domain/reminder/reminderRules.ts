@@ -6,18 +6,23 @@ import {
   toInstant,
   toMinuteOfDay,
   toTimeOfDay,
-  type LocalMinute,
 } from '../date/localTime';
-import type { CalendarDate, GetUtcOffsetMinutes, Instant } from '../date/types';
-import { REMINDER_OFFSETS, type Records, type ReminderOffset } from '../record/types';
+import type { CalendarDate, GetUtcOffsetMinutes, Instant, LocalMinute } from '../date/types';
+import {
+  REMINDER_OFFSETS,
+  type Records,
+  type ReminderOffset,
+  type ReminderSchedule,
+} from '../record/types';
 import { hasProFeatures } from '../tier/tierPolicy';
-import type { Reminder, ReminderStatus, StoredReminderSchedule } from './types';
+import type { Reminder, ReminderStatus } from './types';
 
 /** What the reminders of every credential depend on. */
 export interface ReminderContext {
   now: Instant;
   isPro: boolean;
   downgradedAt: Instant | null;
+  downgradedAtMinute: LocalMinute | null;
   defaultMinuteOfDay: number;
   /** Memoized, because each offset lookup is a native call. */
   getInstant(localMinute: LocalMinute): Instant;
@@ -33,6 +38,7 @@ export function createReminderContext(
     now,
     isPro: hasProFeatures(records),
     downgradedAt: records.entitlement.downgradedAt,
+    downgradedAtMinute: records.entitlement.downgradedAtMinute,
     defaultMinuteOfDay: toMinuteOfDay(records.settings.reminderTime),
     getInstant(localMinute) {
       const instant = instants.get(localMinute) ?? toInstant(localMinute, getOffset);
@@ -54,7 +60,7 @@ export function isMinuteAfter(
 }
 
 export function getFireMinute(
-  schedule: StoredReminderSchedule,
+  schedule: ReminderSchedule,
   epochDay: number,
   context: ReminderContext,
 ): LocalMinute {
@@ -63,17 +69,18 @@ export function getFireMinute(
   return epochDay * MINUTES_PER_DAY + minuteOfDay;
 }
 
-/** A reminder whose time is not after this instant is skipped. */
+/** A reminder whose time is not after this minute is skipped. */
 export function getScheduleStart(
-  { changedAt }: StoredReminderSchedule,
-  { isPro, downgradedAt }: ReminderContext,
-): Instant {
-  return isPro || downgradedAt === null || downgradedAt < changedAt ? changedAt : downgradedAt;
+  { changedAtMinute }: ReminderSchedule,
+  { isPro, downgradedAtMinute }: ReminderContext,
+): LocalMinute {
+  if (isPro || downgradedAtMinute === null) return changedAtMinute;
+  return Math.max(changedAtMinute, downgradedAtMinute);
 }
 
 /** A downgrade resets the choice to the default until the user chooses again. */
 export function getChosenFreeOffset(
-  { freeOffset, freeOffsetChosenAt }: StoredReminderSchedule,
+  { freeOffset, freeOffsetChosenAt }: ReminderSchedule,
   { downgradedAt }: ReminderContext,
 ): ReminderOffset {
   const isReset = downgradedAt !== null && (freeOffsetChosenAt ?? 0) < downgradedAt;
@@ -85,7 +92,7 @@ export function getChosenFreeOffset(
  * start. The result does not depend on `context.now`, so exactly one reminder is delivered.
  */
 export function listActiveOffsets(
-  schedule: StoredReminderSchedule,
+  schedule: ReminderSchedule,
   expiryDay: number,
   context: ReminderContext,
 ): readonly ReminderOffset[] {
@@ -94,15 +101,14 @@ export function listActiveOffsets(
   const start = getScheduleStart(schedule, context);
   const activeOffset = REMINDER_OFFSETS.find(
     (offset) =>
-      offset <= chosenOffset &&
-      isMinuteAfter(getFireMinute(schedule, expiryDay - offset, context), start, context),
+      offset <= chosenOffset && getFireMinute(schedule, expiryDay - offset, context) > start,
   );
   return activeOffset === undefined ? [] : [activeOffset];
 }
 
 /** Returns one reminder per offset, earliest first. */
 export function listReminders(
-  schedule: StoredReminderSchedule,
+  schedule: ReminderSchedule,
   expiryDate: CalendarDate,
   context: ReminderContext,
 ): Reminder[] {
@@ -116,7 +122,7 @@ export function listReminders(
     const isSelected = context.isPro
       ? isActive
       : offsetDays <= getChosenFreeOffset(schedule, context);
-    if (isSelected && !isMinuteAfter(fireMinute, start, context)) return 'skipped';
+    if (isSelected && fireMinute <= start) return 'skipped';
     return isActive ? 'fired' : 'cancelled';
   }
 

@@ -1,12 +1,5 @@
 import type { CalendarDate, Instant, TimeOfDay } from '../date/types';
-import type { ReminderOffset, ReminderSchedule } from '../record/types';
-
-/** Times of day by reminder date, for reminders that a change of the time must not move. */
-export type RetainedTimes = Readonly<Record<CalendarDate, TimeOfDay>>;
-
-export interface StoredReminderSchedule extends ReminderSchedule {
-  retainedTimes?: RetainedTimes;
-}
+import type { ReminderOffset } from '../record/types';
 
 /** `skipped` had passed when it was saved, `fired` has passed since, and `cancelled` is off. */
 export type ReminderStatus = 'scheduled' | 'skipped' | 'fired' | 'cancelled';

@@ -17,6 +17,15 @@ export function isCacheFresh({ lastEntitlementCheck }: Entitlement, now: Instant
   );
 }
 
+/** Each credential's one free reminder is chosen again from now. */
+export function applyDowngrade(draft: RecordsDraft): void {
+  draft.update('entitlement', {
+    isPro: false,
+    downgradedAt: draft.now,
+    downgradedAtMinute: draft.localMinute,
+  });
+}
+
 /** A reply that confirms the free tier changes nothing: only Pro depends on the check time. */
 export function applyStoreReply(
   draft: RecordsDraft,
@@ -25,11 +34,8 @@ export function applyStoreReply(
   if (isPro) {
     draft.update('entitlement', { isPro, lastEntitlementCheck: checkedAt });
   } else if (draft.records.entitlement.isPro) {
-    draft.update('entitlement', {
-      isPro,
-      lastEntitlementCheck: checkedAt,
-      downgradedAt: draft.now,
-    });
+    draft.update('entitlement', { lastEntitlementCheck: checkedAt });
+    applyDowngrade(draft);
   }
 }
 
@@ -37,5 +43,5 @@ export function applyStoreReply(
 export function applyStoreFailure(draft: RecordsDraft): void {
   const { entitlement } = draft.records;
   if (!entitlement.isPro || isCacheFresh(entitlement, draft.now)) return;
-  draft.update('entitlement', { isPro: false, downgradedAt: draft.now });
+  applyDowngrade(draft);
 }

@@ -195,6 +195,18 @@ describe('a change of time zone', () => {
     expect(notifier.pending.size).toBe(0);
   });
 
+  test('to the west keeps the free reminder that replaced one skipped on the day of the save', async () => {
+    const credentials = [{ title: 'Card', expiryDate: '2027-02-09' }];
+    const { services, clock, run } = await createReminderStore({
+      now: '2027-01-10T10:00-06:00',
+      credentials,
+    });
+    clock.setNow('2027-01-10T20:00-10:00');
+    clock.setTimeZone('Pacific/Honolulu');
+    await run(reconcileNotifications());
+    expect(listPendingTimes(services)).toEqual(['2027-01-26 09:00']);
+  });
+
   test('to the west does not repeat the reminder that is displayed', async () => {
     const testStore = await openStore(false);
     testStore.clock.setNow('2027-01-16T09:30-06:00');

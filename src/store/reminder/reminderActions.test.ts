@@ -21,7 +21,12 @@ function openStore(expiryDate: string, isPro = false, now?: string) {
 
 function setIsPro(isPro: boolean) {
   return commitChange({
-    apply: (draft) => draft.update('entitlement', { isPro, downgradedAt: draft.now }),
+    apply: (draft) =>
+      draft.update('entitlement', {
+        isPro,
+        downgradedAt: draft.now,
+        downgradedAtMinute: draft.localMinute,
+      }),
   });
 }
 

@@ -9,6 +9,7 @@ import { getPeriods } from '../../domain/record/accessors';
 import { RecordsDraft } from '../../domain/record/RecordsDraft';
 import { listEntries } from '../../domain/record/shardedCollection';
 import { REMINDER_OFFSETS, type Records } from '../../domain/record/types';
+import { readTime } from '../timeSlice';
 import { syncNotifications } from './syncNotifications';
 
 const NOW = Date.parse('2027-01-10T14:00Z');
@@ -22,11 +23,12 @@ const credentialChoices = fc.record({
   time: fc.option(fc.integer({ min: 240, max: 1439 }).map(toTimeOfDay), { freq: 2 }),
 });
 
-function buildSample(credentialCount: number, isPro: boolean, seed: number) {
+function buildSample(credentialCount: number, isPro: boolean, seed: number, timeZone: string) {
+  const savedAt = readTime(createFakeClock({ now: NOW, timeZone }));
   const choices = fc.sample(credentialChoices, { seed, numRuns: credentialCount, unbiased: true });
   const credentials = choices.map(({ expiryDate }, index) => ({ title: `${index}`, expiryDate }));
-  const records = buildRecords({ isPro, now: NOW, holders: [{ name: 'Dana', credentials }] });
-  const draft = new RecordsDraft(records, NOW, () => 'unused');
+  const records = buildRecords({ isPro, ...savedAt, holders: [{ name: 'Dana', credentials }] });
+  const draft = new RecordsDraft(records, savedAt, () => 'unused');
   for (const { id, title, reminderSchedule } of listEntries(records.credentials)) {
     const { enabledOffsets, freeOffset, time } = choices[Number(title)]!;
     patchCredential(draft, id, {
@@ -106,7 +108,7 @@ test('with the app closed for 12 months, every reminder is announced and none is
       fc.nat(),
       fc.constantFrom('Pacific/Honolulu', 'America/Los_Angeles', 'Pacific/Auckland'),
       (credentialCount, isPro, seed, timeZone) =>
-        verifyCoverage(buildSample(credentialCount, isPro, seed), timeZone),
+        verifyCoverage(buildSample(credentialCount, isPro, seed, timeZone), timeZone),
     ),
     {
       seed: 1,
