@@ -59,7 +59,6 @@ export function TemplateDetailList({ template, holders, ...props }: Props): Reac
             <Badge tone="expiring" label={`On version ${item.templateVersion}`} />
           )
         }
-        hasChevron
         onPress={() => props.onOpenHolder(item.id)}
       />
     );
