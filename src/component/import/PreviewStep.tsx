@@ -9,6 +9,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { ProgressView } from '../common/ProgressView';
+import { Text } from '../common/Text';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useAppDispatch } from '../hook/storeHooks';
 import { useFormAction } from '../hook/useAction';
@@ -101,13 +102,19 @@ export function PreviewStep({
     );
   }
 
+  const canImport = preview.openQuestions.length === 0 && preview.plan.changeCount > 0;
   const footer = (
     <>
       <ErrorBanner message={errorMessage} />
+      {canImport && preview.errors.length > 0 && (
+        <Text variant="caption" tone="secondary" align="center">
+          {`${formatCount(preview.errors.length, 'entry', 'entries')} to fix will be left out.`}
+        </Text>
+      )}
       <Button
         label={getConfirmLabel(preview)}
         isLoading={isOutdated}
-        disabled={preview.openQuestions.length > 0 || preview.plan.changeCount === 0}
+        disabled={!canImport}
         onPress={() => runAction(() => importRows(preview))}
       />
     </>

@@ -4,7 +4,7 @@ import { cacheByText } from '../export/cacheByText';
 import { parseDateText, type DateProblem } from './parseDateText';
 import type { Cells, DateExample, DateOrder, Question } from './types';
 
-export type DateReading =
+type DateReading =
   | { kind: 'date'; date: CalendarDate }
   /** `pending` waits for the answer to the date order question. */
   | { kind: 'empty' | 'noExpiry' | 'pending' }

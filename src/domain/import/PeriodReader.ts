@@ -10,7 +10,7 @@ import type { TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
 import type { Cells, EmptyExpiryMeaning, ImportChoices, ImportRow, Question } from './types';
 
-export type PeriodReading =
+type PeriodReading =
   | ({ kind: 'period' } & Pick<ImportRow, 'dates' | 'isPlaceholder'>)
   | { kind: 'pending' }
   | { kind: 'error'; message: string };

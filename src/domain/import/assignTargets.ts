@@ -52,7 +52,7 @@ const matchVerbatimNumberAndTitle: MatchingRule = (credentials) => {
   };
 };
 
-/** Only this rule matches a claimed credential: a file can list its current and earlier numbers. */
+/** Matches a claimed credential too: a file can list its current and earlier numbers. */
 const matchNumberAndTitle: MatchingRule = (credentials) => {
   const index = new Map<string, StoredCredential>();
   credentials.forEach((stored) =>
@@ -156,6 +156,18 @@ function createTitleRule(renewalTargets: ReadonlyMap<number, string> | undefined
   };
 }
 
+/** Rows with a number or an issuer go first, because the others can match any credential. */
+function orderByDetail(groups: readonly RowGroup[]): RowGroup[] {
+  const tiers: RowGroup[][] = [[], [], [], []];
+  groups.forEach((group) => {
+    const { identifier, maskedIdentifier, issuer } = group.latestRow;
+    const tierIndex =
+      ((identifier ?? maskedIdentifier) === null ? 2 : 0) + (issuer === null ? 1 : 0);
+    tiers[tierIndex]?.push(group);
+  });
+  return tiers.flat();
+}
+
 /**
  * Sets the `target` of each group. Each rule runs over the whole file before the next, so that a
  * weak match never takes a credential that another row matches exactly.
@@ -165,6 +177,7 @@ export function assignTargets(
   storedCredentials: readonly StoredCredential[],
   renewalTargets: ReadonlyMap<number, string> | undefined,
 ): void {
+  if (storedCredentials.length === 0) return;
   const rules = [
     matchVerbatimNumberAndTitle,
     matchNumberAndTitle,
@@ -173,7 +186,7 @@ export function assignTargets(
     createTitleRule(renewalTargets),
   ];
   const claimed = new Set<StoredCredential>();
-  let openGroups = groups;
+  let openGroups = orderByDetail(groups);
   let credentials = storedCredentials;
   for (const rule of rules) {
     if (credentials.length === 0 || openGroups.length === 0) return;

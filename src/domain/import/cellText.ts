@@ -8,6 +8,8 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const TEXT_MARKER = /^'(?=\s*[=+\-@＝＋－＠]|[\t\r\n]|\d+$)/;
 /** `="00123"`, the formula that keeps leading zeros. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
+/** ASCII words with single spaces between them, which need no cleaning. */
+const PLAIN_LINE = /^\w[!-~]*(?: [!-~]+)*$/;
 const ROW_CONTENT = /[^\s`=_-]/;
 const NO_VALUE = /^(?:[-–—?]*|#?n\/?a|none|null|nil|tb[acd]|unknown|pending)$/i;
 
@@ -39,6 +41,7 @@ export function cleanText(cell: string): string {
 }
 
 export function cleanLine(cell: string): string {
+  if (PLAIN_LINE.test(cell)) return cell;
   return cleanText(cell).replace(/\s+/g, ' ');
 }
 

@@ -3,7 +3,7 @@ import { quoteText } from './cellText';
 import { getColumnName } from './describeColumns';
 import type { Question } from './types';
 
-export interface QuestionText {
+interface QuestionText {
   title: string;
   detail?: string;
 }

@@ -23,6 +23,7 @@ test.each([
   'Last Date Updated',
   'Days until expiry',
   'Employee ID',
+  'ID',
   'Reminder date',
 ])('ignores %p', async (header) => {
   const roles = await detectRoles(`Name,Course,Expiry,${header}`, 'Dana,CPR,2027-03-15,2026-01-20');

@@ -28,7 +28,7 @@ function isMostly(column: Column, predicate: (sample: string) => boolean): boole
 }
 
 function isRowCounter({ header, samples }: Column): boolean {
-  const isGenericHeader = /^(no|nr|id)$/.test(normalizeHeader(header));
+  const isGenericHeader = /^(no|nr)$/.test(normalizeHeader(header));
   return isGenericHeader && samples.every((sample) => /^[1-9]\d?$/.test(sample));
 }
 

@@ -6,7 +6,7 @@ import type { Cells } from './types';
 export const NO_HEADER_ROW = -1;
 export const MAX_HEADER_ROW_COUNT = 50;
 
-export interface HeaderRow {
+interface HeaderRow {
   index: number;
   /** How many different roles the row's cells suggest. */
   roleCount: number;

@@ -23,8 +23,9 @@ function getDetailsKey({ identifier, maskedIdentifier, issuerKey }: ImportRow): 
 /** With `areRowsDistinct`, each row without a number is its own credential even where two look alike. */
 export function groupRows(rows: readonly ImportRow[], areRowsDistinct: boolean): RowGroup[] {
   const groups: RowGroup[] = [];
-  const firstGroups = new Map<string, RowGroup>();
-  const laterGroups = new Map<string, RowGroup>();
+  /** The first group of each holder and title, until a second row moves it to `groupsByDetails`. */
+  const soleGroups = new Map<string, RowGroup | null>();
+  const groupsByDetails = new Map<string, RowGroup>();
 
   function addGroup(row: ImportRow): RowGroup {
     const group = { rows: [row], latestRow: row, target: null, alternatives: NO_ALTERNATIVES };
@@ -33,23 +34,25 @@ export function groupRows(rows: readonly ImportRow[], areRowsDistinct: boolean):
   }
 
   rows.forEach((row) => {
-    const titleKey = `${row.holderKey}\n${row.titleKey}`;
-    const firstGroup = firstGroups.get(titleKey);
-    // Normalizing a number is slow, and only a holder's repeated title needs it.
-    if (!firstGroup) {
-      firstGroups.set(titleKey, addGroup(row));
-      return;
-    }
     if (areRowsDistinct && row.identifier === null) {
       addGroup(row);
       return;
     }
-    const detailsKey = getDetailsKey(row);
-    const key = `${titleKey}\n${detailsKey}`;
-    const group =
-      getDetailsKey(firstGroup.latestRow) === detailsKey ? firstGroup : laterGroups.get(key);
+    const titleKey = `${row.holderKey}\n${row.titleKey}`;
+    const soleGroup = soleGroups.get(titleKey);
+    // Normalizing a number is slow, and only a holder's repeated title needs it.
+    if (soleGroup === undefined) {
+      soleGroups.set(titleKey, addGroup(row));
+      return;
+    }
+    if (soleGroup !== null) {
+      groupsByDetails.set(`${titleKey}\n${getDetailsKey(soleGroup.latestRow)}`, soleGroup);
+      soleGroups.set(titleKey, null);
+    }
+    const key = `${titleKey}\n${getDetailsKey(row)}`;
+    const group = groupsByDetails.get(key);
     if (group) group.rows.push(row);
-    else laterGroups.set(key, addGroup(row));
+    else groupsByDetails.set(key, addGroup(row));
   });
 
   groups.forEach((group) => {

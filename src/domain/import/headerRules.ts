@@ -4,7 +4,7 @@ import type { ColumnRole } from './types';
 /** The roles that a header can suggest. `name` and `type` need the other columns to be resolved. */
 export type HeaderRole = Exclude<ColumnRole, 'credential'> | 'name' | 'type' | 'jurisdiction';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   role: HeaderRole;
   /** Of two columns with one role, the lower rank is used. */
   rank: number;
@@ -27,6 +27,8 @@ const RULES: readonly (readonly [HeaderRole, string])[] = [
   ['ignored', '\\b(birth|dob|birthday|hired?|joined|updated|modified|created|reminders?)\\b'],
   ['ignored', '\\b(fee|cost|price|amount|salary|phone|mobile number|e ?mail|url|zip|postcode)\\b'],
   ['ignored', `^(template (name|version)|latest evidence version|(${PERSON}|ni) ${NUMBER})$`],
+  // A bare ID is usually the employee's. As a number it would match all of their credentials.
+  ['ignored', '^id( number| no)?$'],
   ['state', `^((${CREDENTIAL}|expiry|expiration|renewal|current) )?status$`],
   ['issueDate', '\\b(last|previous) renew(al|ed)\\b|\\brenewed\\b'],
   ['issuer', '^(issuer( name)?|(issued|awarded|certified|provided) by|authority|board|agency)$'],
@@ -35,22 +37,26 @@ const RULES: readonly (readonly [HeaderRole, string])[] = [
   ['jurisdiction', `^((${CREDENTIAL} )?state( of issue| issued)?|province|jurisdiction)$`],
   ['expiryDate', 'expir|\\bexp\\b|\\b(valid|good) ?(until|till?|to|through|thru)\\b'],
   ['expiryDate', '\\b(renewal|renews?|due|recert\\w*)\\b|^(end date|ends|finished on|to|until)$'],
-  ['issueDate', '\\b(issued?|issuedate|issuance|obtained|awarded|achieved|granted|effective)\\b'],
+  [
+    'issueDate',
+    '\\b(issued?|issuedate|issuance|obtained|awarded|achieved|granted|eff(ective)?)\\b',
+  ],
   ['issueDate', '\\b(completed|completion|passed|attended|taken|trained|earned)\\b'],
   ['issueDate', `^(valid from|from|start date|started( on)?|date certified|${CREDENTIAL} date)$`],
   ['identifier', `(^| )(${CREDENTIAL}|lic|badge|membership|serial) ?${NUMBER}$|^identifier$`],
-  ['identifier', `^(${NUMBER}|(id|ref|reference) ${NUMBER})$`],
+  ['identifier', `^(${NUMBER}|(ref|reference) ${NUMBER})$`],
   ['holder', `^((${CREDENTIAL} ?)?${PERSON}s?( full)? ?(name)?|name of ${PERSON}|full ?name)$`],
   ['name', '^names?$'],
   ['firstName', `^(${PERSON} )?((first|given) ?name|forename|first)$`],
   ['lastName', `^(${PERSON} )?((last|family) ?name|surname|last)$`],
-  ['holder', `^${COMPANY} ?(name)?$`],
+  ['holder', `^(${COMPANY} ?(name)?|provider name)$`],
   ['roleLabel', '^(role( label)?|(job|staff) ?(title|role)|job|position|trade|occupation)$'],
   ['title', `^(${CREDENTIALS} ?(name|title)|name of ${CREDENTIAL})$`],
   ['title', `^${CREDENTIALS}$`],
   ['type', `^(${CREDENTIALS} ?type|type of ${CREDENTIAL})$`],
   ['title', '^(title|item)$'],
   ['type', '^(type|kind|class|classification)$'],
+  ['title', '^description$'],
   ['category', `^(${CREDENTIAL} )?category$`],
   ['notes', '^(notes?|comments?|remarks?)$'],
 ];

@@ -11,7 +11,7 @@ import { cleanLine } from './cellText';
 
 export type DateProblem = 'notDate' | 'outOfRange' | 'yearOnly' | 'incomplete';
 
-export type ParsedDate =
+type ParsedDate =
   | { kind: 'empty' }
   /** Words such as `Never`. */
   | { kind: 'noExpiry' }

@@ -135,6 +135,24 @@ test('makes the rows of one credential its history, whatever their order', async
   expect(listExpiryDates(records, 'CPR')).toEqual(['2026-03-15', '2028-03-15']);
 });
 
+test('imports only the latest 50 rows of one credential’s history', async () => {
+  const lines = Array.from({ length: 60 }, (_, index) => `Dana Ruiz,CPR,,${1970 + index}-03-15`);
+  const { plan } = await importLines(buildHolderRecords(), lines);
+  expect(plan.outcomeCounts).toMatchObject({ earlier: 10, new: 1, renewed: 49 });
+});
+
+test('takes the details of a duplicate row when it fills a placeholder', async () => {
+  const stored = buildHolderRecords({ title: 'CPR', isPlaceholder: true });
+  const lines = ['Dana Ruiz,CPR,C-77,2028-03-15', 'Dana Ruiz,CPR,C-77,2028-03-15,Ohio'];
+  expect(findCredential((await importLines(stored, lines)).records, 'CPR').issuer).toBe('Ohio');
+});
+
+test('matches a row that names its issuer before one that does not', async () => {
+  const stored = buildHolderRecords({ title: 'CPR', issuer: 'Ohio', expiryDate: '2027-03-15' });
+  const lines = ['Dana Ruiz,CPR,,2028-03-15', 'Dana Ruiz,CPR,,2029-03-15,Ohio'];
+  expect((await importLines(stored, lines)).outcomes).toEqual(['new', 'renewed']);
+});
+
 test('keeps the issue date of a Missing credential in its note', async () => {
   const stored = buildHolderRecords();
   const { plan } = await previewCsv(

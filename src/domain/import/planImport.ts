@@ -36,6 +36,9 @@ export interface ImportRequest {
   renewalTargets?: ReadonlyMap<number, string>;
 }
 
+/** A credential's periods are one stored entry, so a file must not add them without bound. */
+const MAX_HISTORY_ROW_COUNT = 50;
+
 function hasNewDetails(row: ImportRow, { credential }: StoredCredential): boolean {
   return (
     (row.identifier !== null && credential.identifier === null) ||
@@ -52,6 +55,25 @@ function compareExpiry(rowExpiryKey: string, expiryKey: string | null): Outcome 
   return rowExpiryKey > expiryKey ? 'renewed' : 'earlier';
 }
 
+/** Returns one outcome per row, and advances the target's expiry as the rows would. */
+function listOutcomes({ rows, latestRow, target }: RowGroup): Outcome[] {
+  const oldestRow = rows[Math.max(0, rows.length - MAX_HISTORY_ROW_COUNT)] ?? latestRow;
+  let expiryKey = target ? target.expiryKey : null;
+  const outcomes = rows.map((row): Outcome => {
+    const rowExpiryKey = getRowExpiryKey(row);
+    if (row !== oldestRow && rowExpiryKey < getRowExpiryKey(oldestRow)) return 'earlier';
+    if (row === latestRow && rowExpiryKey === expiryKey && target && hasNewDetails(row, target)) {
+      return 'filled';
+    }
+    const outcome = compareExpiry(rowExpiryKey, expiryKey);
+    if (expiryKey === null || rowExpiryKey > expiryKey) expiryKey = rowExpiryKey;
+    return outcome;
+  });
+  // Two groups can share a target, by its current and its earlier number.
+  if (target && expiryKey !== null) target.expiryKey = expiryKey;
+  return outcomes;
+}
+
 /** Decides what each row would do to `records`. */
 export function planImport(request: ImportRequest, records: Records): ImportPlan {
   const { rows, areRowsDistinct, renewalTargets } = request;
@@ -64,24 +86,16 @@ export function planImport(request: ImportRequest, records: Records): ImportPlan
   const outcomeCounts = { new: 0, renewed: 0, filled: 0, unchanged: 0, earlier: 0, archived: 0 };
   const newHolderKeys = new Set<string>();
   groups.forEach((group) => {
-    const { target, latestRow } = group;
-    const holder = holders.get(latestRow.holderKey);
-    if (!holder) newHolderKeys.add(latestRow.holderKey);
-    const isArchived = target ? target.isArchived : holder?.archived;
-    let expiryKey = target ? target.expiryKey : null;
-
-    group.rows.forEach((row) => {
-      const rowExpiryKey = getRowExpiryKey(row);
-      let outcome = isArchived ? 'archived' : compareExpiry(rowExpiryKey, expiryKey);
-      if (outcome === 'unchanged' && row === latestRow && target && hasNewDetails(row, target)) {
-        if (rowExpiryKey === expiryKey) outcome = 'filled';
-      }
-      if (expiryKey === null || rowExpiryKey > expiryKey) expiryKey = rowExpiryKey;
+    const { holderKey } = group.latestRow;
+    const holder = holders.get(holderKey);
+    if (!holder) newHolderKeys.add(holderKey);
+    const isArchived = group.target ? group.target.isArchived : holder?.archived;
+    const outcomes = isArchived ? [] : listOutcomes(group);
+    group.rows.forEach((row, index) => {
+      const outcome = outcomes[index] ?? 'archived';
       outcomeCounts[outcome] += 1;
       plannedRows.push({ row, outcome, group });
     });
-    // Two groups can share a target, by its current and its earlier number.
-    if (target && expiryKey !== null) target.expiryKey = expiryKey;
   });
 
   const changeCount = outcomeCounts.new + outcomeCounts.renewed + outcomeCounts.filled;

@@ -10,7 +10,7 @@ export interface TextReading {
   errorMessage: string | null;
 }
 
-export interface IdentifierReading {
+interface IdentifierReading {
   identifier: string | null;
   maskedIdentifier: string | null;
   errorMessage: string | null;
@@ -26,8 +26,8 @@ const FIELD_NAMES = {
 };
 type TextField = keyof typeof FIELD_NAMES;
 
-/** Words and hyphens that end in a digit: nothing to clean, and no mask or exponent. */
-const PLAIN_IDENTIFIER = /^\w[\w-]*\d$/;
+/** Any character that cleaning, a mask or a number format can involve. */
+const SPECIAL_CHARACTER = /[^\w-]/;
 const MASKED_IDENTIFIER = /^(•|\*{3})/;
 /** `1.23457E+11`: a spreadsheet app dropped the digits of a long number. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
@@ -55,10 +55,16 @@ export function readText(cell: string, field: Exclude<TextField, 'identifier'>):
   return { text, key: normalizeText(text), errorMessage: checkLength(text, field) };
 }
 
+/** A final digit rules out words such as `TBD`. */
+function isPlainIdentifier(cell: string): boolean {
+  const lastCharacter = cell[cell.length - 1] ?? '';
+  return lastCharacter >= '0' && lastCharacter <= '9' && !SPECIAL_CHARACTER.test(cell);
+}
+
 export function readIdentifier(cell: string): IdentifierReading {
   if (cell === '') return { identifier: null, maskedIdentifier: null, errorMessage: null };
   // Numbers do not repeat, so they cannot be cached. Most need none of the checks below.
-  if (cell.length <= MAX_TEXT_LENGTHS.identifier && PLAIN_IDENTIFIER.test(cell)) {
+  if (cell.length <= MAX_TEXT_LENGTHS.identifier && isPlainIdentifier(cell)) {
     return { identifier: cell, maskedIdentifier: null, errorMessage: null };
   }
   const text = removeNumberFormat(cleanLine(cell));
