@@ -36,14 +36,14 @@ function createScenarioLinksPlugin(): Plugin {
   };
 }
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [react(), createScenarioLinksPlugin()],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
   server: { host: '127.0.0.1' },
-});
+}));

@@ -11,7 +11,8 @@ import type {
   Requirement,
   TemplateVersion,
 } from '../record/types';
-import { compareKeys, createCachedNormalizer, normalizeText } from '../text/normalizeText';
+import { cacheByText } from '../text/cacheByText';
+import { compareKeys, normalizeText } from '../text/normalizeText';
 import { getCredentialState, type CredentialState, type StateDates } from './credentialState';
 
 /** A credential joined with its related records and its state on one date. */
@@ -75,7 +76,7 @@ export function buildShardRows(
   sources: RowSources,
   shardIndexes: readonly number[],
 ): CredentialRow[] {
-  const normalizeTitle = createCachedNormalizer();
+  const normalizeTitle = cacheByText(normalizeText);
   const rows: CredentialRow[] = [];
   for (const shardIndex of shardIndexes) {
     const periodShard = getShard(sources.periods, shardIndex);

@@ -1,6 +1,7 @@
 import type { CredentialRow } from '../credential/credentialRow';
 import type { CredentialState } from '../credential/credentialState';
 import type { Category } from '../record/types';
+import { cacheByText } from '../text/cacheByText';
 import { normalizeText } from '../text/normalizeText';
 import type { DateRange } from './timeline';
 
@@ -30,16 +31,7 @@ function isInRange(row: CredentialRow, range: DateRange): boolean {
 
 function filterByTerm(rows: readonly CredentialRow[], term: string): CredentialRow[] {
   // Issuers and notes repeat, so each distinct text is normalized once.
-  const results = new Map<string, boolean>();
-  function containsTerm(text: string): boolean {
-    let result = results.get(text);
-    if (result === undefined) {
-      result = normalizeText(text).includes(term);
-      results.set(text, result);
-    }
-    return result;
-  }
-
+  const containsTerm = cacheByText((text) => normalizeText(text).includes(term));
   return rows.filter(
     ({ titleKey, holderKey, credential: { issuer, notes } }) =>
       titleKey.includes(term) ||

@@ -3,10 +3,10 @@ import { addDays } from '../date/calendarDate';
 import { MILLISECONDS_PER_MINUTE } from '../date/localTime';
 import type { Instant } from '../date/types';
 import { UserFacingError } from '../error/UserFacingError';
-import { cacheByText } from './cacheByText';
+import { cacheByText } from '../text/cacheByText';
 import { escapeCalendarText, formatCalendarLines } from './calendarText';
 import type { ExportContent, ExportedCredential } from './exportContent';
-import { mapChunks, type ReportProgress } from './mapChunks';
+import { mapChunks, type ReportProgress } from '../task/mapChunks';
 
 const EVENTS_PER_CHUNK = 500;
 

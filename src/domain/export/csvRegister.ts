@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { CATEGORY_LABELS, STATE_LABELS } from '../credential/labels';
 import type { ExportContent, ExportedCredential } from './exportContent';
-import { mapChunks, type ReportProgress } from './mapChunks';
+import { mapChunks, type ReportProgress } from '../task/mapChunks';
 
 const HEADERS = [
   'Holder',

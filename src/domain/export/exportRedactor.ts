@@ -4,7 +4,7 @@ import {
   listIdentifiers,
   redactIdentifiers,
 } from '../credential/identifierMasking';
-import { cacheByText } from './cacheByText';
+import { cacheByText } from '../text/cacheByText';
 
 /** Masks the identifiers in `text`, which belongs to the holder `holderId`. */
 export type Redact = (text: string, holderId: string) => string;

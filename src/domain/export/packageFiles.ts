@@ -2,7 +2,7 @@ import { listCurrentEvidence } from '../evidence/evidenceGroups';
 import { getFileExtension } from '../evidence/fileTypes';
 import type { EvidenceFile } from '../record/types';
 import { normalizeText } from '../text/normalizeText';
-import { cacheByText } from './cacheByText';
+import { cacheByText } from '../text/cacheByText';
 import type { ExportContent } from './exportContent';
 import { toSafeFileName } from './safeFileName';
 

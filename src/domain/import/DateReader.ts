@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../date/types';
 import { cleanLine, isNoValueText, NO_COLUMN, quoteText } from './cellText';
-import { cacheByText } from '../export/cacheByText';
+import { cacheByText } from '../text/cacheByText';
 import { parseDateText, type DateProblem } from './parseDateText';
 import type { Cells, DateExample, DateOrder, Question } from './types';
 

@@ -1,4 +1,4 @@
-import { cacheByText } from '../export/cacheByText';
+import { cacheByText } from '../text/cacheByText';
 import { NO_COLUMN } from './cellText';
 import type { Cells } from './types';
 

@@ -1,4 +1,4 @@
-import { cacheByText } from '../export/cacheByText';
+import { cacheByText } from '../text/cacheByText';
 import type { Category } from '../record/types';
 import {
   cleanLine,

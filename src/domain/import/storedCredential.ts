@@ -2,7 +2,8 @@ import { getRedactedTitle, listIdentifiers } from '../credential/identifierMaski
 import { getCurrentPeriod } from '../record/accessors';
 import { getShard, listEntries } from '../record/shardedCollection';
 import type { Credential, Holder, Period, Records } from '../record/types';
-import { createCachedNormalizer, normalizeText } from '../text/normalizeText';
+import { cacheByText } from '../text/cacheByText';
+import { normalizeText } from '../text/normalizeText';
 import type { ImportRow } from './types';
 
 /** A credential in the records, with the keys that rows are matched by. */
@@ -51,7 +52,7 @@ export function listStoredCredentials(
   records: Records,
   hasMaskedTitles: boolean,
 ): StoredCredential[] {
-  const normalize = createCachedNormalizer();
+  const normalize = cacheByText(normalizeText);
   const holders = new Map(
     listEntries(records.holders).map(({ id, name, archived }) => [
       id,

@@ -27,7 +27,7 @@ function buildHolder(versions: TemplateSample['versions'], credentials: Credenti
 }
 
 function applyLatestVersion(records: Records) {
-  const draft = new RecordsDraft(records, 0, createId);
+  const draft = new RecordsDraft(records, { now: 0, utcOffsetMinutes: 0 }, createId);
   applyTemplate(draft, listEntries(records.templates)[0]!.id, [findHolder(records, 'Dana').id]);
   return draft.records;
 }
@@ -121,7 +121,7 @@ test('the preview masks a number in the title of an unlinked credential', () => 
 
 test('removing the template keeps every credential', () => {
   const previous = buildHolder([[{ title: 'CPR' }], []], [{ title: 'CPR' }]);
-  const draft = new RecordsDraft(previous, 0, createId);
+  const draft = new RecordsDraft(previous, { now: 0, utcOffsetMinutes: 0 }, createId);
   removeTemplateFromHolder(draft, findHolder(previous, 'Dana').id);
 
   expect(findHolder(draft.records, 'Dana').templateId).toBeNull();

@@ -9,7 +9,8 @@ import {
 import { MAX_DATE, toEpochDay } from '../date/calendarDate';
 import { listEntries } from '../record/shardedCollection';
 import type { Credential, Holder, Records, Requirement, TemplateVersion } from '../record/types';
-import { compareKeys, createCachedNormalizer } from '../text/normalizeText';
+import { cacheByText } from '../text/cacheByText';
+import { compareKeys, normalizeText } from '../text/normalizeText';
 
 export interface RequirementMatch {
   requirement: Requirement;
@@ -134,7 +135,7 @@ export function planTemplate(
   for (const credential of listEntries(records.credentials)) {
     credentialsByHolder.get(credential.holderId)?.push(credential);
   }
-  const normalizeTitle = createCachedNormalizer();
+  const normalizeTitle = cacheByText(normalizeText);
   return [...credentialsByHolder].map(([holderId, credentials]) =>
     planHolder(records, version, requireHolder(records, holderId), credentials, normalizeTitle),
   );

@@ -27,19 +27,6 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Returns `normalizeText` with a cache, for one pass over records whose texts repeat. */
-export function createCachedNormalizer(): (text: string) => string {
-  const cache = new Map<string, string>();
-  return (text) => {
-    let key = cache.get(text);
-    if (key === undefined) {
-      key = normalizeText(text);
-      cache.set(text, key);
-    }
-    return key;
-  };
-}
-
 /** Orders by code unit. `localeCompare` is too slow on Hermes for thousands of rows. */
 export function compareKeys(left: string, right: string): number {
   if (left === right) return 0;

@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../domain/error/UserFacingError';
-import { mapChunks } from '../../domain/export/mapChunks';
+import { mapChunks } from '../../domain/task/mapChunks';
 import { MAX_CREDENTIAL_COUNT } from '../../domain/record/limits';
 import { countEntries } from '../../domain/record/shardedCollection';
 import type { Records } from '../../domain/record/types';

@@ -10,15 +10,16 @@ const configFile = path.resolve(__dirname, '../../../dev/vite.config.mts');
  * Returns the teardown.
  */
 export default async function startPreviewServer(): Promise<() => Promise<void>> {
-  // React reports invalid props and keys only in its development build.
-  process.env.NODE_ENV = 'development';
+  // React reports invalid props and keys only in its development build. Benchmarks set the mode.
+  const mode = process.env.PREVIEW_MODE ?? 'development';
+  process.env.NODE_ENV = mode;
   const { build, preview } = await import('vite');
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lanyard-preview-'));
   const config = {
     configFile,
-    mode: 'development',
+    mode,
     logLevel: 'error',
-    build: { outDir: outputDirectory, minify: false, reportCompressedSize: false },
+    build: { outDir: outputDirectory, minify: mode === 'production', reportCompressedSize: false },
     preview: { port: 0 },
   } as const;
 

@@ -2,7 +2,7 @@ import type { CredentialRow } from '../../credential/credentialRow';
 import { UserFacingError } from '../../error/UserFacingError';
 import { formatNumber } from '../../text/formatCount';
 import type { ExportContent, ExportedHolder } from '../exportContent';
-import { mapChunks, type ReportProgress } from '../mapChunks';
+import { mapChunks, type ReportProgress } from '../../task/mapChunks';
 import type { PaperSize } from './paperSize';
 import { getReportLayout } from './reportLayout';
 import { renderDocument, renderPage } from './reportMarkup';

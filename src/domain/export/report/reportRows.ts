@@ -7,7 +7,7 @@ import { isFromBeforeRenewal, listCurrentEvidence } from '../../evidence/evidenc
 import { getFileKindLabel } from '../../evidence/fileTypes';
 import type { Evidence } from '../../record/types';
 import { joinDetails } from '../../text/joinDetails';
-import { cacheByText } from '../cacheByText';
+import { cacheByText } from '../../text/cacheByText';
 import type { ExportContent } from '../exportContent';
 import type { TextStyleName } from './reportLayout';
 
