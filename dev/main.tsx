@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
+import { applyFontScale } from './preview/applyFontScale';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { applyOutcomeParameters } from './scenario/applyOutcomeParameters';
 import { loadScenario } from './scenario/loadScenario';
@@ -12,6 +13,7 @@ const services = await createPreviewServices({
 });
 if (scenarioName !== null) await loadScenario(services, scenarioName, parameters);
 applyOutcomeParameters(services, parameters);
+if (parameters.has('fontScale')) applyFontScale(Number(parameters.get('fontScale')));
 
 // Lets browser tests change a fake while the app runs, and time the launch without the setup.
 Object.assign(window, { lanyardServices: services });

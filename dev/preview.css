@@ -43,3 +43,9 @@ svg {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The `fontScale` URL parameter. See preview/applyFontScale.ts. */
+[data-font-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

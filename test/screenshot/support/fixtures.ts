@@ -5,6 +5,11 @@ import { test as base, expect } from '../../browser/support/fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../build/screenshots');
 
+export interface ScreenshotOptions {
+  /** The system's font size setting, where 2 is 200%. */
+  fontScale: number;
+}
+
 interface Fixtures {
   /** Writes `build/screenshots/<project>/<name>.png` and checks the page's accessibility. */
   capture(name: string): Promise<void>;
@@ -20,7 +25,14 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures & ScreenshotOptions>({
+  fontScale: [1, { option: true }],
+
+  openApp: async ({ openApp, fontScale }, provide) => {
+    const fontParameters = fontScale === 1 ? null : { fontScale: String(fontScale) };
+    await provide((urlParameters) => openApp({ ...fontParameters, ...urlParameters }));
+  },
+
   capture: async ({ page }, provide, testInfo) => {
     await provide(async (name) => {
       await page.screenshot({
