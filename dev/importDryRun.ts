@@ -39,13 +39,15 @@ function parseArguments(): { filePath: string; choices: ImportChoices } {
   };
 }
 
+async function ignoreProgress(): Promise<void> {}
+
 async function printDryRun(): Promise<void> {
   const { filePath, choices } = parseArguments();
   if ((await stat(filePath)).size > MAX_FILE_BYTE_COUNT) {
     throw new FileTooLargeError(MAX_FILE_BYTE_COUNT);
   }
-  const worksheets = await readSpreadsheet(await readFile(filePath));
-  const preview = buildPreview(worksheets, choices, EMPTY_RECORDS);
+  const worksheets = await readSpreadsheet(await readFile(filePath), ignoreProgress);
+  const preview = await buildPreview(worksheets, choices, EMPTY_RECORDS, ignoreProgress);
   if (preview.filledRowCount === 0) throw new Error('This file has no rows below its header.');
 
   const questions = preview.openQuestions.map((question) => {
@@ -55,7 +57,9 @@ async function printDryRun(): Promise<void> {
   if (preview.monthOnlyText !== null) {
     questions.push(`${describeMonthOnlyDates(preview.monthOnlyText)} Is that right?`);
   }
-  const dataSheets = worksheets.filter(({ rows }) => findHeaderRow(rows).roleCount > 0);
+  const dataSheets = worksheets.filter(
+    ({ rows, isHidden }) => !isHidden && findHeaderRow(rows).roleCount > 0,
+  );
   if (dataSheets.length > 1) {
     const names = dataSheets.map(({ name }) => `“${name}”`).join(' or ');
     questions.push(`Which sheet: ${names}? This is “${worksheets[preview.sheetIndex]?.name}”.`);

@@ -5,9 +5,16 @@ import { EMPTY_RECORDS } from '../../src/domain/record/records';
 /** The bytes of the file. */
 declare const hermesInput: number[];
 
+async function ignoreProgress(): Promise<void> {}
+
 async function printPreview(): Promise<void> {
-  const worksheets = await readSpreadsheet(Uint8Array.from(hermesInput));
-  const { rows, errors, questions, plan } = buildPreview(worksheets, {}, EMPTY_RECORDS);
+  const worksheets = await readSpreadsheet(Uint8Array.from(hermesInput), ignoreProgress);
+  const { rows, errors, questions, plan } = await buildPreview(
+    worksheets,
+    {},
+    EMPTY_RECORDS,
+    ignoreProgress,
+  );
   const isHermes = 'HermesInternal' in globalThis;
   const newCount = plan.outcomeCounts.new;
   console.log(JSON.stringify({ isHermes, newCount, errors, questions, lastRow: rows.pop() }));

@@ -7,16 +7,25 @@ import type { ImportChoices } from '../../src/domain/import/types';
 import { EMPTY_RECORDS } from '../../src/domain/record/records';
 import { RecordsDraft } from '../../src/domain/record/RecordsDraft';
 import type { Records } from '../../src/domain/record/types';
+import { ignoreProgress } from './exportSamples';
 import { createCsv } from './spreadsheetFiles';
 
 const createId = createFakeIdGenerator(77);
 
-export async function previewCsv(
-  lines: string[],
+export function readWorksheets(bytes: Uint8Array) {
+  return readSpreadsheet(bytes, ignoreProgress);
+}
+
+export async function previewFile(
+  bytes: Uint8Array,
   choices: ImportChoices = {},
   records = EMPTY_RECORDS,
 ) {
-  return buildPreview(await readSpreadsheet(createCsv(...lines)), choices, records);
+  return buildPreview(await readWorksheets(bytes), choices, records, ignoreProgress);
+}
+
+export function previewCsv(lines: string[], choices: ImportChoices = {}, records = EMPTY_RECORDS) {
+  return previewFile(createCsv(...lines), choices, records);
 }
 
 export function applyPlan(plan: ImportPlan, records: Records) {

@@ -29,10 +29,10 @@ export function FileCard({ fileName, worksheets, preview, onRestart }: Props): R
       title: 'Sheet',
       subtitle: 'One sheet is imported at a time.',
       selectedValue: sheetIndex,
-      options: worksheets.map(({ name, rows }, value) => ({
+      options: worksheets.map(({ name, rows, isHidden }, value) => ({
         value,
         label: name,
-        description: formatCount(rows.length, 'row'),
+        description: joinDetails(formatCount(rows.length, 'row'), isHidden && 'Hidden'),
       })),
     });
     if (index !== undefined && index !== sheetIndex) onRestart({ sheetIndex: index });

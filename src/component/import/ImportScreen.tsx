@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { PickedFile } from '../../api/FilePicker';
 import { getUserMessage } from '../../domain/error/UserFacingError';
 import { MAX_FILE_BYTE_COUNT } from '../../domain/import/limits';
 import type { Worksheet } from '../../domain/import/types';
@@ -26,7 +27,7 @@ const READ_FAILED_MESSAGE = 'The file could not be opened. Save it to this devic
 
 type Step =
   | { name: 'intro' }
-  | { name: 'reading'; fileName: string }
+  | { name: 'reading'; fileName: string; progress: number }
   | { name: 'refused'; message: string }
   | { name: 'preview'; fileName: string; worksheets: readonly Worksheet[] }
   | { name: 'finished'; completed: CompletedImport; errorCount: number };
@@ -39,6 +40,18 @@ export function ImportScreen({ onBack }: { onBack(): void }): ReactElement {
   const promptForNotifications = useNotificationPermissionPrompt();
   const [step, setStep] = useState<Step>({ name: 'intro' });
   const isPicking = useRef(false);
+  /** Replacing it cancels the reading of the previous file. */
+  const readingFile = useRef<PickedFile | null>(null);
+  useEffect(
+    () => () => {
+      readingFile.current = null;
+    },
+    [],
+  );
+
+  const showRefusal = useCallback((error: unknown) => {
+    setStep({ name: 'refused', message: getUserMessage(error, READ_FAILED_MESSAGE) });
+  }, []);
 
   async function readFile(): Promise<void> {
     const file = await filePicker.pickDocument('spreadsheet', MAX_FILE_BYTE_COUNT).finally(() => {
@@ -46,21 +59,27 @@ export function ImportScreen({ onBack }: { onBack(): void }): ReactElement {
     });
     if (file === null) return;
     const fileName = file.fileName ?? 'Spreadsheet';
-    const readingStep: Step = { name: 'reading', fileName };
-    setStep(readingStep);
-    const worksheets = await dispatch(readPickedSpreadsheet(file));
-    // Cancel leaves the reading step, and the result is then dropped.
-    setStep((current) =>
-      current === readingStep ? { name: 'preview', fileName, worksheets } : current,
+    readingFile.current = file;
+    const isCancelled = (): boolean => readingFile.current !== file;
+    const showProgress = (progress: number): void => {
+      if (!isCancelled()) setStep({ name: 'reading', fileName, progress });
+    };
+    showProgress(0);
+    const worksheets = await dispatch(
+      readPickedSpreadsheet(file, { onProgress: showProgress, isCancelled }),
     );
+    if (worksheets !== null && !isCancelled()) setStep({ name: 'preview', fileName, worksheets });
   }
 
   function chooseFile(): void {
     if (isPicking.current) return;
     isPicking.current = true;
-    readFile().catch((error: unknown) => {
-      setStep({ name: 'refused', message: getUserMessage(error, READ_FAILED_MESSAGE) });
-    });
+    readFile().catch(showRefusal);
+  }
+
+  function cancelReading(): void {
+    readingFile.current = null;
+    setStep({ name: 'intro' });
   }
 
   function revertImport(completed: CompletedImport): Promise<void> {
@@ -88,8 +107,8 @@ export function ImportScreen({ onBack }: { onBack(): void }): ReactElement {
         <ImportPage onBack={onBack}>
           <ProgressView
             label={`Reading ${step.fileName}…`}
-            fraction={null}
-            onCancel={() => setStep({ name: 'intro' })}
+            fraction={step.progress}
+            onCancel={cancelReading}
           />
         </ImportPage>
       );
@@ -113,6 +132,8 @@ export function ImportScreen({ onBack }: { onBack(): void }): ReactElement {
           fileName={step.fileName}
           worksheets={step.worksheets}
           onBack={onBack}
+          onCancel={cancelReading}
+          onError={showRefusal}
           onChooseFile={chooseFile}
           onImported={finishImport}
         />

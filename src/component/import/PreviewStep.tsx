@@ -8,6 +8,7 @@ import { commitImport, type CompletedImport } from '../../store/import/importAct
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
+import { ProgressBar } from '../common/ProgressBar';
 import { ProgressView } from '../common/ProgressView';
 import { Text } from '../common/Text';
 import { useDiscardGuard } from '../common/useDiscardGuard';
@@ -42,6 +43,9 @@ interface Props {
   fileName: string;
   worksheets: readonly Worksheet[];
   onBack(): void;
+  onCancel(): void;
+  /** Must keep its identity between renders. */
+  onError(error: unknown): void;
   onChooseFile(): void;
   onImported(completed: CompletedImport, errorCount: number): void;
 }
@@ -50,12 +54,18 @@ export function PreviewStep({
   fileName,
   worksheets,
   onBack,
+  onCancel,
+  onError,
   onChooseFile,
   onImported,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [choices, setChoices] = useState<ImportChoices>({});
-  const { preview, isOutdated } = usePreview(worksheets, choices);
+  const {
+    preview,
+    isOutdated,
+    progress: previewProgress,
+  } = usePreview(worksheets, choices, onError);
   const { runAction, isPending, errorMessage } = useFormAction();
   const [progress, setProgress] = useState(0);
   const isCancelled = useRef(false);
@@ -81,7 +91,11 @@ export function PreviewStep({
   if (preview === null) {
     return (
       <ImportPage onBack={onBack}>
-        <ProgressView label={`Reading ${fileName}…`} fraction={null} />
+        <ProgressView
+          label={`Checking ${fileName}…`}
+          fraction={previewProgress ?? 0}
+          onCancel={onCancel}
+        />
       </ImportPage>
     );
   }
@@ -106,6 +120,9 @@ export function PreviewStep({
   const footer = (
     <>
       <ErrorBanner message={errorMessage} />
+      {previewProgress !== null && (
+        <ProgressBar label="Updating the preview" fraction={previewProgress} />
+      )}
       {canImport && preview.errors.length > 0 && (
         <Text variant="caption" tone="secondary" align="center">
           {`${formatCount(preview.errors.length, 'entry', 'entries')} to fix will be left out.`}

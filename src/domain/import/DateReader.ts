@@ -1,7 +1,9 @@
 import type { CalendarDate } from '../date/types';
-import { cleanLine, isNoValueText, NO_COLUMN, quoteText } from './cellText';
+import type { ReportProgress } from '../task/mapChunks';
 import { cacheByText } from '../text/cacheByText';
+import { cleanLine, isNoValueText, NO_COLUMN, quoteText } from './cellText';
 import { parseDateText, type DateProblem } from './parseDateText';
+import { forEachInChunks } from './progress';
 import type { Cells, DateExample, DateOrder, Question } from './types';
 
 type DateReading =
@@ -18,6 +20,35 @@ const PROBLEM_MESSAGES: Record<DateProblem, string> = {
 };
 const ORDER_NAMES: Record<DateOrder, string> = { mdy: 'month first', dmy: 'day first' };
 
+type OrderExamples = Partial<Record<DateOrder | 'ambiguous', DateExample>>;
+
+/** Finds the first cell that is valid only in each order, and the first that is valid in both. */
+export async function createDateReader(
+  rows: readonly Cells[],
+  firstRowIndex: number,
+  columnIndexes: readonly number[],
+  chosenOrder: DateOrder | undefined,
+  reportProgress: ReportProgress,
+): Promise<DateReader> {
+  const parseCell = cacheByText(parseDateText);
+  const examples: OrderExamples = {};
+  const dateIndexes = columnIndexes.filter((columnIndex) => columnIndex !== NO_COLUMN);
+
+  function collectExamples(cells: Cells, rowIndex: number): void {
+    if (rowIndex < firstRowIndex) return;
+    for (let index = 0; index < dateIndexes.length; index++) {
+      const cell = cells[dateIndexes[index] ?? NO_COLUMN] ?? '';
+      const parsed = parseCell(cell);
+      if (parsed.kind !== 'orderDependent') continue;
+      const onlyOrder = parsed.mdy === null ? 'dmy' : 'mdy';
+      const key = parsed.mdy !== null && parsed.dmy !== null ? 'ambiguous' : onlyOrder;
+      examples[key] ??= { rowNumber: rowIndex + 1, text: cleanLine(cell) };
+    }
+  }
+  await forEachInChunks(rows, reportProgress, collectExamples, dateIndexes.length);
+  return new DateReader(parseCell, examples, chosenOrder);
+}
+
 /** Reads the date cells of one sheet in the one order that the sheet proves or the user chose. */
 export class DateReader {
   /** Null when no cell depends on the order, or the cells prove it. */
@@ -25,22 +56,19 @@ export class DateReader {
   /** The first cell that had a month but no day. */
   monthOnlyText: string | null = null;
 
-  private readonly parseCell = cacheByText(parseDateText);
-  /** The first cell that is valid only in one order, and the first that is valid in both. */
-  private readonly examples: Partial<Record<DateOrder | 'ambiguous', DateExample>> = {};
+  private readonly parseCell: typeof parseDateText;
+  private readonly examples: OrderExamples;
   private readonly conflict: string | null = null;
   private readonly order: DateOrder | undefined;
 
   constructor(
-    rows: readonly Cells[],
-    firstRowIndex: number,
-    columnIndexes: readonly number[],
+    parseCell: typeof parseDateText,
+    examples: OrderExamples,
     chosenOrder: DateOrder | undefined,
   ) {
-    for (const columnIndex of columnIndexes) {
-      if (columnIndex !== NO_COLUMN) this.collectExamples(rows, firstRowIndex, columnIndex);
-    }
-    const { mdy, dmy, ambiguous } = this.examples;
+    this.parseCell = parseCell;
+    this.examples = examples;
+    const { mdy, dmy, ambiguous } = examples;
     if (mdy && dmy) {
       this.conflict = `Row ${dmy.rowNumber} has the day first (${dmy.text}) and row ${mdy.rowNumber} has the month first (${mdy.text})`;
     }
@@ -94,21 +122,6 @@ export class DateReader {
     return isInConflict && this.conflict !== null
       ? { kind: 'error', message: this.conflict }
       : { kind: 'pending' };
-  }
-
-  private collectExamples(
-    rows: readonly Cells[],
-    firstRowIndex: number,
-    columnIndex: number,
-  ): void {
-    for (let rowIndex = firstRowIndex; rowIndex < rows.length; rowIndex++) {
-      const cell = rows[rowIndex]?.[columnIndex] ?? '';
-      const parsed = this.parseCell(cell);
-      if (parsed.kind !== 'orderDependent') continue;
-      const onlyOrder = parsed.mdy === null ? 'dmy' : 'mdy';
-      const key = parsed.mdy !== null && parsed.dmy !== null ? 'ambiguous' : onlyOrder;
-      this.examples[key] ??= { rowNumber: rowIndex + 1, text: cleanLine(cell) };
-    }
   }
 }
 

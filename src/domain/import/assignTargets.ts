@@ -1,5 +1,7 @@
 import { maskIdentifier } from '../credential/identifierMasking';
+import type { ReportProgress } from '../task/mapChunks';
 import type { RowGroup } from './groupRows';
+import { forEachInChunks, scaleProgress } from './progress';
 import {
   getRowExpiryKey,
   listNumberKeys,
@@ -172,11 +174,12 @@ function orderByDetail(groups: readonly RowGroup[]): RowGroup[] {
  * Sets the `target` of each group. Each rule runs over the whole file before the next, so that a
  * weak match never takes a credential that another row matches exactly.
  */
-export function assignTargets(
+export async function assignTargets(
   groups: readonly RowGroup[],
   storedCredentials: readonly StoredCredential[],
   renewalTargets: ReadonlyMap<number, string> | undefined,
-): void {
+  reportProgress: ReportProgress,
+): Promise<void> {
   if (storedCredentials.length === 0) return;
   const rules = [
     matchVerbatimNumberAndTitle,
@@ -188,14 +191,19 @@ export function assignTargets(
   const claimed = new Set<StoredCredential>();
   let openGroups = orderByDetail(groups);
   let credentials = storedCredentials;
-  for (const rule of rules) {
+  for (const [index, rule] of rules.entries()) {
     if (credentials.length === 0 || openGroups.length === 0) return;
     const findTarget = rule(credentials, claimed);
-    openGroups = openGroups.filter((group) => {
+    const reportRuleProgress = scaleProgress(
+      reportProgress,
+      index / rules.length,
+      (index + 1) / rules.length,
+    );
+    await forEachInChunks(openGroups, reportRuleProgress, (group) => {
       group.target = findTarget(group);
       if (group.target) claimed.add(group.target);
-      return group.target === null;
     });
+    openGroups = openGroups.filter(({ target }) => target === null);
     const openHolderKeys = new Set(openGroups.map(({ latestRow }) => latestRow.holderKey));
     credentials = credentials.filter(({ holderKey }) => openHolderKeys.has(holderKey));
   }

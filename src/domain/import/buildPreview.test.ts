@@ -1,8 +1,6 @@
-import { previewCsv } from '../../../test/support/importPreview';
+import { previewCsv, previewFile } from '../../../test/support/importPreview';
 import { createXlsx } from '../../../test/support/spreadsheetFiles';
-import { EMPTY_RECORDS } from '../record/records';
-import { buildPreview, type ImportPreview } from './buildPreview';
-import { readSpreadsheet } from './readSpreadsheet';
+import type { ImportPreview } from './buildPreview';
 import type { ImportChoices } from './types';
 
 function previewExpiries(expiries: string[], choices?: ImportChoices) {
@@ -172,7 +170,7 @@ test('starts on the sheet that has a header', async () => {
       ['Dana', 'CPR', 46387],
     ],
   });
-  const preview = buildPreview(await readSpreadsheet(bytes), {}, EMPTY_RECORDS);
+  const preview = await previewFile(bytes);
   expect(listExpiryDates(preview)).toEqual(['2026-12-31']);
 });
 

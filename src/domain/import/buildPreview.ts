@@ -1,8 +1,10 @@
 import type { Records } from '../record/types';
+import type { ReportProgress } from '../task/mapChunks';
 import { describeColumns } from './describeColumns';
 import { detectColumnRoles } from './detectColumnRoles';
 import { findHeaderRow } from './findHeaderRow';
 import { planImport, type ImportPlan, type ImportRequest } from './planImport';
+import { scaleProgress } from './progress';
 import { readRows, type SheetReading } from './readRows';
 import { resolveLayout } from './resolveLayout';
 import type { Column, ColumnRole, ImportChoices, Question, Worksheet } from './types';
@@ -20,11 +22,15 @@ export interface ImportPreview extends SheetReading, ImportRequest {
 
 /** Only Lanyard's own CSV has this header. */
 const LANYARD_EXPORT_HEADER = 'Latest evidence version';
+/** The fraction of the work that is done when the rows are read. */
+const READ_FRACTION = 0.6;
 
-/** Skips sheets such as instructions, which have no header. */
+/** Skips hidden sheets, and sheets such as instructions, which have no header. */
 function findDataSheetIndex(worksheets: readonly Worksheet[]): number {
   if (worksheets.length === 1) return 0;
-  const roleCounts = worksheets.map(({ rows }) => findHeaderRow(rows).roleCount);
+  const roleCounts = worksheets.map(({ rows, isHidden }) =>
+    isHidden ? -1 : findHeaderRow(rows).roleCount,
+  );
   return roleCounts.indexOf(Math.max(...roleCounts));
 }
 
@@ -33,18 +39,25 @@ export function isAnswered({ kind }: Question, choices: ImportChoices): boolean 
 }
 
 /** Reads a sheet as `choices` say and compares it with `records`. It changes nothing. */
-export function buildPreview(
+export async function buildPreview(
   worksheets: readonly Worksheet[],
   choices: ImportChoices,
   records: Records,
-): ImportPreview {
+  reportProgress: ReportProgress,
+): Promise<ImportPreview> {
   const sheetIndex = choices.sheetIndex ?? findDataSheetIndex(worksheets);
   const sheetRows = worksheets[sheetIndex]?.rows ?? [];
   const headerRowIndex = choices.headerRowIndex ?? findHeaderRow(sheetRows).index;
   const columns = describeColumns(sheetRows, headerRowIndex);
   const columnRoles = choices.columnRoles ?? detectColumnRoles(columns, choices);
   const layout = resolveLayout(columns, columnRoles, choices);
-  const reading = readRows(sheetRows, headerRowIndex, layout, choices);
+  const reading = await readRows(
+    sheetRows,
+    headerRowIndex,
+    layout,
+    choices,
+    scaleProgress(reportProgress, 0, READ_FRACTION),
+  );
   const request = {
     rows: reading.rows,
     areRowsDistinct: columns.some(({ header }) => header === LANYARD_EXPORT_HEADER),
@@ -58,6 +71,6 @@ export function buildPreview(
     columns,
     columnRoles,
     openQuestions: reading.questions.filter((question) => !isAnswered(question, choices)),
-    plan: planImport(request, records),
+    plan: await planImport(request, records, scaleProgress(reportProgress, READ_FRACTION, 1)),
   };
 }

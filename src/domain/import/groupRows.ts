@@ -1,4 +1,6 @@
+import type { ReportProgress } from '../task/mapChunks';
 import { compareKeys } from '../text/normalizeText';
+import { forEachInChunks } from './progress';
 import { getRowExpiryKey, toNumberKey, type StoredCredential } from './storedCredential';
 import type { ImportRow } from './types';
 
@@ -21,7 +23,11 @@ function getDetailsKey({ identifier, maskedIdentifier, issuerKey }: ImportRow): 
 }
 
 /** With `areRowsDistinct`, each row without a number is its own credential even where two look alike. */
-export function groupRows(rows: readonly ImportRow[], areRowsDistinct: boolean): RowGroup[] {
+export async function groupRows(
+  rows: readonly ImportRow[],
+  areRowsDistinct: boolean,
+  reportProgress: ReportProgress,
+): Promise<RowGroup[]> {
   const groups: RowGroup[] = [];
   /** The first group of each holder and title, until a second row moves it to `groupsByDetails`. */
   const soleGroups = new Map<string, RowGroup | null>();
@@ -33,7 +39,7 @@ export function groupRows(rows: readonly ImportRow[], areRowsDistinct: boolean):
     return group;
   }
 
-  rows.forEach((row) => {
+  await forEachInChunks(rows, reportProgress, (row) => {
     if (areRowsDistinct && row.identifier === null) {
       addGroup(row);
       return;

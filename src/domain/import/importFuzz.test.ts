@@ -1,12 +1,10 @@
 import fc from 'fast-check';
-import { applyPlan, previewCsv } from '../../../test/support/importPreview';
+import { applyPlan, previewCsv, previewFile } from '../../../test/support/importPreview';
 import { createCsv, createXlsx } from '../../../test/support/spreadsheetFiles';
 import { isCalendarDate } from '../date/calendarDate';
 import { UserFacingError } from '../error/UserFacingError';
 import { EMPTY_RECORDS } from '../record/records';
-import { buildPreview } from './buildPreview';
 import { parseDateText } from './parseDateText';
-import { readSpreadsheet } from './readSpreadsheet';
 
 const SEED = 20270110;
 const CHOICES = {
@@ -49,12 +47,12 @@ const cellText = fc.oneof(
 );
 
 async function expectResultOrNamedError(bytes: Uint8Array) {
-  const worksheets = await readSpreadsheet(bytes).catch((error) => {
+  const preview = await previewFile(bytes, CHOICES).catch((error) => {
     expect(error).toBeInstanceOf(UserFacingError);
     return null;
   });
-  if (worksheets === null) return;
-  const { rows, plan } = buildPreview(worksheets, CHOICES, EMPTY_RECORDS);
+  if (preview === null) return;
+  const { rows, plan } = preview;
   const dates = rows.flatMap((row) => Object.values(row.dates)).filter((date) => date !== null);
   expect(dates.filter((date) => !isCalendarDate(date))).toEqual([]);
   expect(rows.filter((row) => row.holderName === '' || row.title === '')).toEqual([]);

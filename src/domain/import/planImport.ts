@@ -1,7 +1,9 @@
 import { MASK_PREFIX } from '../credential/identifierMasking';
 import type { Records } from '../record/types';
+import type { ReportProgress } from '../task/mapChunks';
 import { assignTargets } from './assignTargets';
 import { groupRows, type RowGroup } from './groupRows';
+import { forEachInChunks, scaleProgress } from './progress';
 import {
   getRowExpiryKey,
   indexHoldersByName,
@@ -75,17 +77,26 @@ function listOutcomes({ rows, latestRow, target }: RowGroup): Outcome[] {
 }
 
 /** Decides what each row would do to `records`. */
-export function planImport(request: ImportRequest, records: Records): ImportPlan {
+export async function planImport(
+  request: ImportRequest,
+  records: Records,
+  reportProgress: ReportProgress,
+): Promise<ImportPlan> {
   const { rows, areRowsDistinct, renewalTargets } = request;
   const holders = indexHoldersByName(records);
-  const groups = groupRows(rows, areRowsDistinct);
+  const groups = await groupRows(rows, areRowsDistinct, scaleProgress(reportProgress, 0, 0.25));
   const hasMaskedTitles = holders.size > 0 && rows.some((row) => row.title.includes(MASK_PREFIX));
-  assignTargets(groups, listStoredCredentials(records, hasMaskedTitles), renewalTargets);
+  const stored = await listStoredCredentials(
+    records,
+    hasMaskedTitles,
+    scaleProgress(reportProgress, 0.25, 0.5),
+  );
+  await assignTargets(groups, stored, renewalTargets, scaleProgress(reportProgress, 0.5, 0.75));
 
   const plannedRows: PlannedRow[] = [];
   const outcomeCounts = { new: 0, renewed: 0, filled: 0, unchanged: 0, earlier: 0, archived: 0 };
   const newHolderKeys = new Set<string>();
-  groups.forEach((group) => {
+  await forEachInChunks(groups, scaleProgress(reportProgress, 0.75, 1), (group) => {
     const { holderKey } = group.latestRow;
     const holder = holders.get(holderKey);
     if (!holder) newHolderKeys.add(holderKey);

@@ -1,5 +1,6 @@
-import { cacheByText } from '../text/cacheByText';
 import type { Category } from '../record/types';
+import type { ReportProgress } from '../task/mapChunks';
+import { cacheByText } from '../text/cacheByText';
 import {
   cleanLine,
   getCell,
@@ -10,10 +11,11 @@ import {
   quoteText,
 } from './cellText';
 import { createColumnReader, type ColumnReader } from './createColumnReader';
-import { DateReader } from './DateReader';
+import { createDateReader } from './DateReader';
 import { inferCategory, isCategoryName } from './inferCategory';
 import { MAX_COLUMN_COUNT } from './limits';
 import { PeriodReader } from './PeriodReader';
+import { forEachInChunks, scaleProgress } from './progress';
 import { readIdentifier, readText, type TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
 import type { Cells, ImportChoices, ImportRow, Question, RowError } from './types';
@@ -30,6 +32,8 @@ export interface SheetReading {
   monthOnlyText: string | null;
 }
 
+/** The fraction of the work that is done when the date order is known. */
+const DATE_ORDER_FRACTION = 0.25;
 const EXTRA_CELLS_MESSAGE =
   'It has more cells than the header. Put quotation marks around text that contains the separator';
 
@@ -51,12 +55,13 @@ function hasCredential(cells: Cells, layout: CredentialLayout): boolean {
 }
 
 /** Reads each row below the header into credentials, or into an error that names the cause. */
-export function readRows(
+export async function readRows(
   sheetRows: readonly Cells[],
   headerRowIndex: number,
   layout: SheetLayout,
   choices: ImportChoices,
-): SheetReading {
+  reportProgress: ReportProgress,
+): Promise<SheetReading> {
   const { roles, credentials, isGrid } = layout;
   const holderIndex = roles.indexOf('holder');
   const firstNameIndex = roles.indexOf('firstName');
@@ -78,7 +83,13 @@ export function readRows(
   const readCategory = createColumnReader(roles.indexOf('category'), readCategoryCell);
   const hasCachedContent = cacheByText(hasContent);
   const dateIndexes = credentials.flatMap((item) => [item.expiryDateIndex, item.issueDateIndex]);
-  const dateReader = new DateReader(sheetRows, headerRowIndex + 1, dateIndexes, choices.dateOrder);
+  const dateReader = await createDateReader(
+    sheetRows,
+    headerRowIndex + 1,
+    dateIndexes,
+    choices.dateOrder,
+    scaleProgress(reportProgress, 0, DATE_ORDER_FRACTION),
+  );
   const periodReader = new PeriodReader(dateReader, layout, choices);
 
   const credentialReaders = credentials.map((credential, index) => ({
@@ -162,8 +173,13 @@ export function readRows(
     return cells.every((cell, index) => cleanLine(cell) === cleanLine(getCell(headerRow, index)));
   }
 
-  function addRow(cells: Cells, rowNumber: number): void {
+  function addRow(cells: Cells, rowIndex: number): void {
+    if (rowIndex <= headerRowIndex || !cells.some(hasCachedContent) || isRepeatedHeader(cells)) {
+      return;
+    }
     const holder = readHolder(cells);
+    const rowNumber = rowIndex + 1;
+    filledRowCount += 1;
     const problem = findRowProblem(cells, holder);
     if (problem !== null) {
       errors.push({ rowNumber, message: problem });
@@ -181,12 +197,12 @@ export function readRows(
     });
   }
 
-  sheetRows.forEach((cells, rowIndex) => {
-    if (rowIndex <= headerRowIndex || !cells.some(hasCachedContent) || isRepeatedHeader(cells))
-      return;
-    filledRowCount += 1;
-    addRow(cells, rowIndex + 1);
-  });
+  await forEachInChunks(
+    sheetRows,
+    scaleProgress(reportProgress, DATE_ORDER_FRACTION, 1),
+    addRow,
+    credentials.length,
+  );
 
   const dateQuestions = dateReader.question ? [dateReader.question] : [];
   return {

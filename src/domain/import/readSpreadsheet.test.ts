@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
+import { readWorksheets } from '../../../test/support/importPreview';
 import { createCsv, createXlsx } from '../../../test/support/spreadsheetFiles';
-import { readSpreadsheet } from './readSpreadsheet';
 
 const MEGABYTE = 1024 * 1024;
 const ROWS = [
@@ -9,7 +9,7 @@ const ROWS = [
 ];
 
 async function readRows(bytes: Uint8Array) {
-  return (await readSpreadsheet(bytes))[0]?.rows;
+  return (await readWorksheets(bytes))[0]?.rows;
 }
 
 describe('CSV', () => {
@@ -37,16 +37,16 @@ describe('CSV', () => {
 
   test('asks for UTF-8 when the text does not decode', async () => {
     const bytes = new Uint8Array(Buffer.from('Name\nJosé', 'latin1'));
-    await expect(readSpreadsheet(bytes)).rejects.toThrow('“CSV UTF-8” or XLSX');
+    await expect(readWorksheets(bytes)).rejects.toThrow('“CSV UTF-8” or XLSX');
   });
 
   test('names the row of an unclosed quote', async () => {
     const bytes = createCsv('Name,Title', 'Dana,CPR', '"Omar,CPR', 'Lena,CPR');
-    await expect(readSpreadsheet(bytes)).rejects.toThrow('Row 3 has a quotation mark');
+    await expect(readWorksheets(bytes)).rejects.toThrow('Row 3 has a quotation mark');
   });
 
   test('refuses an empty file', async () => {
-    await expect(readSpreadsheet(createCsv(' ', ',,'))).rejects.toThrow('This file is empty.');
+    await expect(readWorksheets(createCsv(' ', ',,'))).rejects.toThrow('This file is empty.');
   });
 });
 
@@ -66,7 +66,7 @@ describe('XLSX', () => {
   });
 
   test('lists only the sheets that have content', async () => {
-    const worksheets = await readSpreadsheet(createXlsx({ Empty: [], Crew: ROWS, Old: ROWS }));
+    const worksheets = await readWorksheets(createXlsx({ Empty: [], Crew: ROWS, Old: ROWS }));
     expect(worksheets.map(({ name }) => name)).toEqual(['Crew', 'Old']);
   });
 
@@ -74,13 +74,11 @@ describe('XLSX', () => {
     ['a truncated workbook', createXlsx({ Crew: ROWS }).slice(0, 200)],
     ['another kind of ZIP', zipSync({ 'content.xml': strToU8('<document/>') })],
   ])('refuses %s', async (_, bytes) => {
-    await expect(readSpreadsheet(bytes)).rejects.toThrow('damaged or isn’t an Excel workbook');
+    await expect(readWorksheets(bytes)).rejects.toThrow('damaged or isn’t an Excel workbook');
   });
 
   test('names the older format', async () => {
-    await expect(readSpreadsheet(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0))).rejects.toThrow(
-      '(XLS)',
-    );
+    await expect(readWorksheets(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0))).rejects.toThrow('(XLS)');
   });
 });
 
@@ -102,6 +100,6 @@ describe('limits', () => {
     ['200 columns', () => createCell('XFD1048576')],
     ['100 MB', () => zipSync({ 'xl/a.xml': new Uint8Array(100 * MEGABYTE + 1) }, { level: 1 })],
   ])('names the limit of %s (case %#)', async (limit, createBytes) => {
-    await expect(readSpreadsheet(createBytes())).rejects.toThrow(limit);
+    await expect(readWorksheets(createBytes())).rejects.toThrow(limit);
   });
 });

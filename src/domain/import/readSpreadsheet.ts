@@ -1,4 +1,5 @@
 import { UserFacingError } from '../error/UserFacingError';
+import type { ReportProgress } from '../task/mapChunks';
 import { formatByteCount } from '../text/formatByteCount';
 import { isFilledRow } from './cellText';
 import {
@@ -26,16 +27,20 @@ function limitColumns(cells: Cells): Cells {
   return cells.slice(0, MAX_COLUMN_COUNT);
 }
 
-function limitWorksheet({ name, rows }: Worksheet): Worksheet {
+function limitWorksheet(worksheet: Worksheet): Worksheet {
+  const { rows } = worksheet;
   const maxFilledRowCount = MAX_ROW_COUNT + 1;
   if (rows.length > maxFilledRowCount && rows.filter(isFilledRow).length > maxFilledRowCount) {
     throw createRowLimitError();
   }
-  return { name, rows: rows.map(limitColumns) };
+  return { ...worksheet, rows: rows.map(limitColumns) };
 }
 
 /** Returns the non-empty sheets of a CSV or XLSX file, or rejects with a `UserFacingError`. */
-export async function readSpreadsheet(bytes: Uint8Array): Promise<Worksheet[]> {
+export async function readSpreadsheet(
+  bytes: Uint8Array,
+  reportProgress: ReportProgress,
+): Promise<Worksheet[]> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
     throw new UserFacingError(
       `This file is larger than ${formatByteCount(MAX_FILE_BYTE_COUNT)}. Split it into smaller files.`,
@@ -47,8 +52,8 @@ export async function readSpreadsheet(bytes: Uint8Array): Promise<Worksheet[]> {
     );
   }
   const worksheets = hasSignature(bytes, ZIP_SIGNATURE)
-    ? await readXlsx(bytes)
-    : [{ name: 'CSV', rows: readCsv(bytes) }];
+    ? await readXlsx(bytes, reportProgress)
+    : [{ name: 'CSV', isHidden: false, rows: readCsv(bytes) }];
   const filledWorksheets = worksheets.filter(({ rows }) => rows.some(isFilledRow));
   if (filledWorksheets.length === 0) throw new UserFacingError('This file is empty.');
   return filledWorksheets.map(limitWorksheet);

@@ -1,80 +1,66 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { UserFacingError } from '../error/UserFacingError';
-import { formatByteCount } from '../text/formatByteCount';
-import {
-  createColumnLimitError,
-  createRowLimitError,
-  MAX_COLUMN_COUNT,
-  MAX_ROW_NUMBER,
-  MAX_UNPACKED_BYTE_COUNT,
-} from './limits';
+import { mapChunks, type ReportProgress } from '../task/mapChunks';
+import { formatXlsxValue } from './formatXlsxValue';
+import { scaleProgress } from './progress';
 import type { Worksheet } from './types';
+import { unpackWorkbook } from './unpackWorkbook';
 
-const XML_PART_NAME = /\.(xml|rels)$/;
-const WORKSHEET_PART_NAME = /^xl\/worksheets\/[^/]+\.xml$/;
-/** The address of a cell that has content and is past column Z or row 9,999. */
-const DISTANT_CELL = /c r="([A-Z]{2,}|[A-Z](?=\d{5}))(\d+)"[^>/]*>/g;
-const ERROR_CELL_TYPE = ' t="e"';
+/** The fractions of the whole work at which two steps end. */
+const UNPACKED_FRACTION = 0.2;
+const PARSED_FRACTION = 0.98;
+const ROWS_PER_CHUNK = 2000;
 
-function toColumnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-}
+type PartWriter = (write: (xml: string) => void) => Promise<void>;
 
-/** Runs first, because read-excel-file allocates every cell up to the most distant one. */
-function assertCellsWithinLimits(worksheetXml: string): void {
-  for (const [, letters = '', rowNumber] of worksheetXml.matchAll(DISTANT_CELL)) {
-    if (toColumnNumber(letters) > MAX_COLUMN_COUNT) throw createColumnLimitError();
-    if (Number(rowNumber) > MAX_ROW_NUMBER) throw createRowLimitError();
+/** The patched read-excel-file calls the writer of each part that it needs. */
+function createPartWriters(
+  parts: Map<string, string[]>,
+  reportProgress: ReportProgress,
+): Map<string, PartWriter> {
+  const chunkCount = [...parts.values()].flat().length;
+  let writtenCount = 0;
+
+  function createPartWriter(chunks: readonly string[]): PartWriter {
+    return async (write) => {
+      for (const chunk of chunks) {
+        await reportProgress(writtenCount / chunkCount);
+        write(chunk);
+        writtenCount += 1;
+      }
+    };
   }
+  return new Map([...parts].map(([path, chunks]) => [path, createPartWriter(chunks)]));
 }
 
-function unpackXmlParts(bytes: Uint8Array): Unzipped {
-  let unpackedByteCount = 0;
-  // The first pass only reads the directory, so that a refusal inflates nothing.
-  unzipSync(bytes, {
-    filter({ size, originalSize }) {
-      unpackedByteCount += Math.max(size, originalSize);
-      return false;
-    },
-  });
-  if (unpackedByteCount > MAX_UNPACKED_BYTE_COUNT) {
-    throw new UserFacingError(
-      `This workbook is larger than ${formatByteCount(MAX_UNPACKED_BYTE_COUNT)} when unpacked. Save the sheet you need as “CSV UTF-8”.`,
+async function parseWorkbook(
+  bytes: Uint8Array,
+  reportProgress: ReportProgress,
+): Promise<Worksheet[]> {
+  const parts = await unpackWorkbook(bytes, scaleProgress(reportProgress, 0, UNPACKED_FRACTION));
+  const sheets = await readXlsxFile(
+    createPartWriters(parts, scaleProgress(reportProgress, UNPACKED_FRACTION, PARSED_FRACTION)),
+    { mapValue: formatXlsxValue, fillMergedRows: true },
+  );
+  const worksheets: Worksheet[] = [];
+  for (const { sheet, isHidden, data } of sheets) {
+    const chunks = await mapChunks(
+      data,
+      ROWS_PER_CHUNK,
+      () => reportProgress(PARSED_FRACTION),
+      (rows) => rows.map((row) => row.map((cell) => String(cell ?? ''))),
     );
+    worksheets.push({ name: sheet, isHidden, rows: chunks.flat() });
   }
-  return unzipSync(bytes, { filter: ({ name }) => XML_PART_NAME.test(name) });
+  return worksheets;
 }
 
-/** read-excel-file inflates a large part in a `Worker`, which Hermes lacks; a stored one it copies. */
-function repackUncompressed(bytes: Uint8Array): Uint8Array {
-  const parts = unpackXmlParts(bytes);
-  for (const [name, part] of Object.entries(parts)) {
-    if (!WORKSHEET_PART_NAME.test(name)) continue;
-    const xml = legacyHookDecode(part);
-    assertCellsWithinLimits(xml);
-    // read-excel-file reads `#N/A` as an empty cell, which could pass for "does not expire".
-    if (xml.includes(ERROR_CELL_TYPE)) {
-      parts[name] = strToU8(xml.split(ERROR_CELL_TYPE).join(' t="str"'));
-    }
-  }
-  return zipSync(parts, { level: 0 });
-}
-
-function formatCell(value: unknown): string {
-  if (!(value instanceof Date)) return String(value ?? '');
-  // The library returns the cell's date and time in UTC. `toJSON` is null for an invalid date.
-  return value.toJSON()?.split('T')[0] ?? '#NUM!';
-}
-
-export async function readXlsx(bytes: Uint8Array): Promise<Worksheet[]> {
+export async function readXlsx(
+  bytes: Uint8Array,
+  reportProgress: ReportProgress,
+): Promise<Worksheet[]> {
   try {
-    const sheets = await readXlsxFile(repackUncompressed(bytes));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((row) => row.map(formatCell)),
-    }));
+    return await parseWorkbook(bytes, reportProgress);
   } catch (error) {
     if (error instanceof UserFacingError) throw error;
     throw new UserFacingError(

@@ -2,6 +2,7 @@ import { getRedactedTitle, listIdentifiers } from '../credential/identifierMaski
 import { getCurrentPeriod } from '../record/accessors';
 import { getShard, listEntries } from '../record/shardedCollection';
 import type { Credential, Holder, Period, Records } from '../record/types';
+import { mapChunks, type ReportProgress } from '../task/mapChunks';
 import { cacheByText } from '../text/cacheByText';
 import { normalizeText } from '../text/normalizeText';
 import type { ImportRow } from './types';
@@ -17,6 +18,8 @@ export interface StoredCredential {
   expiryKey: string;
   isArchived: boolean;
 }
+
+const SHARDS_PER_CHUNK = 8;
 
 /** Expiry keys sort as strings: no period, then no expiry, then the dates. */
 export const PLACEHOLDER_EXPIRY_KEY = '';
@@ -48,10 +51,11 @@ export function indexHoldersByName(records: Records): Map<string, Holder> {
 }
 
 /** Archived credentials come first, so that an active one replaces them in an index. */
-export function listStoredCredentials(
+export async function listStoredCredentials(
   records: Records,
   hasMaskedTitles: boolean,
-): StoredCredential[] {
+  reportProgress: ReportProgress,
+): Promise<StoredCredential[]> {
   const normalize = cacheByText(normalizeText);
   const holders = new Map(
     listEntries(records.holders).map(({ id, name, archived }) => [
@@ -81,9 +85,11 @@ export function listStoredCredentials(
   }
 
   // A credential's periods are in the shard of the same index, which saves hashing each id.
-  records.credentials.forEach((shard, shardIndex) => {
-    const periodShard = getShard(records.periods, shardIndex);
-    Object.values(shard).forEach((item) => addStoredCredential(item, periodShard[item.id] ?? []));
-  });
+  await mapChunks(records.credentials, SHARDS_PER_CHUNK, reportProgress, (shards, startIndex) =>
+    shards.forEach((shard, index) => {
+      const periodShard = getShard(records.periods, startIndex + index);
+      Object.values(shard).forEach((item) => addStoredCredential(item, periodShard[item.id] ?? []));
+    }),
+  );
   return archived.concat(active);
 }

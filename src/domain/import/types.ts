@@ -5,6 +5,8 @@ export type Cells = readonly string[];
 
 export interface Worksheet {
   name: string;
+  /** True for a sheet that a spreadsheet app does not show. */
+  isHidden: boolean;
   /** Empty rows are kept, so `rows[n - 1]` is the row that a spreadsheet app numbers n. */
   rows: readonly Cells[];
 }

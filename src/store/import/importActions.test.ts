@@ -12,12 +12,8 @@ import { countEntries } from '../../domain/record/shardedCollection';
 import type { Records } from '../../domain/record/types';
 import { commitChange } from '../commitChange';
 import { archiveCredential } from '../credential/credentialActions';
-import {
-  commitImport,
-  readPickedSpreadsheet,
-  undoImport,
-  type ImportMonitor,
-} from './importActions';
+import type { ImportMonitor } from './createProgressReporter';
+import { commitImport, readPickedSpreadsheet, undoImport } from './importActions';
 
 const HEADER = 'Name,Title,Expiry';
 const RECORDS = buildRecords({

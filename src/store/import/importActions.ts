@@ -12,6 +12,12 @@ import { commitChange } from '../commitChange';
 import { selectRecords } from '../selectors';
 import type { AppThunk, RootState } from '../types';
 import { yieldToUi } from '../yieldToUi';
+import {
+  catchCancellation,
+  createProgressReporter,
+  throwIfCancelled,
+  type ImportMonitor,
+} from './createProgressReporter';
 
 const ROWS_PER_BATCH = 500;
 
@@ -20,16 +26,11 @@ export interface CompletedImport extends Omit<ImportPlan, 'plannedRows'> {
   recordsAfter: PortableRecords;
 }
 
-export interface ImportMonitor {
-  onProgress?(fraction: number): void;
-  /** Checked between batches. */
-  isCancelled?(): boolean;
-}
-
-class ImportCancelledError extends Error {}
-
-/** Reads the picked file, then deletes the app's copy of it. */
-export function readPickedSpreadsheet({ path }: PickedFile): AppThunk<Worksheet[]> {
+/** Reads the picked file, then deletes the app's copy of it. Resolves with null when cancelled. */
+export function readPickedSpreadsheet(
+  { path }: PickedFile,
+  monitor: ImportMonitor = {},
+): AppThunk<Worksheet[] | null> {
   return async (_dispatch, _getState, { services: { fileStore } }) => {
     try {
       if ((await fileStore.getFileSize(path)) > MAX_FILE_BYTE_COUNT) {
@@ -37,7 +38,10 @@ export function readPickedSpreadsheet({ path }: PickedFile): AppThunk<Worksheet[
       }
       const bytes = await fileStore.readBytes(path);
       await yieldToUi();
-      return await readSpreadsheet(bytes);
+      return await catchCancellation(
+        readSpreadsheet(bytes, createProgressReporter(monitor)),
+        monitor,
+      );
     } finally {
       // A copy that stays is deleted with the temporary directory at the next launch.
       await Promise.allSettled([fileStore.deletePath(path)]);
@@ -54,25 +58,22 @@ export function commitImport(
     async apply(draft) {
       const recordsBefore = draft.records;
       // Planned again, because the records can have changed since the preview.
-      const { plannedRows, ...counts } = planImport(request, recordsBefore);
+      const { plannedRows, ...counts } = await planImport(
+        request,
+        recordsBefore,
+        createProgressReporter({ isCancelled: monitor.isCancelled }),
+      );
       const writeRow = createRowWriter(draft);
       for (let startIndex = 0; startIndex < plannedRows.length; startIndex += ROWS_PER_BATCH) {
         plannedRows.slice(startIndex, startIndex + ROWS_PER_BATCH).forEach(writeRow);
         monitor.onProgress?.(Math.min(1, (startIndex + ROWS_PER_BATCH) / plannedRows.length));
         await yieldToUi();
-        if (monitor.isCancelled?.()) throw new ImportCancelledError();
+        throwIfCancelled(monitor);
       }
       return { ...counts, recordsBefore, recordsAfter: draft.records };
     },
   });
-  return async (dispatch) => {
-    try {
-      return await dispatch(commit);
-    } catch (error) {
-      if (error instanceof ImportCancelledError) return null;
-      throw error;
-    }
-  };
+  return (dispatch) => catchCancellation(dispatch(commit), monitor);
 }
 
 export function selectCanUndoImport(state: RootState, completed: CompletedImport): boolean {
