@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import {
   createRoundedRectangle,
   ICON_BACKGROUND_COLOR,
@@ -40,7 +40,7 @@ function writeVectorDrawable(name: string, size: number, shapes: Shape[]): void 
   writeOutputFile(`${ANDROID_SOURCE_DIRECTORY}/res/drawable/${name}.xml`, lines.join('\n'));
 }
 
-function renderIcon(pixelSize: number, cornerRadius: number): sharp.Sharp {
+function renderIcon(pixelSize: number, cornerRadius: number): Sharp {
   const bounds = [VISIBLE_OFFSET, VISIBLE_OFFSET, VISIBLE_SIZE, VISIBLE_SIZE] as const;
   const outline = createRoundedRectangle(...bounds, cornerRadius);
   const paths = [{ pathData: outline, color: ICON_BACKGROUND_COLOR }, ...LAUNCHER_SHAPES].map(
@@ -51,7 +51,7 @@ function renderIcon(pixelSize: number, cornerRadius: number): sharp.Sharp {
   return sharp(Buffer.from(svg));
 }
 
-async function writePng(outputPath: string, image: sharp.Sharp): Promise<void> {
+async function writePng(outputPath: string, image: Sharp): Promise<void> {
   writeOutputFile(outputPath, await image.png().toBuffer());
 }
 

@@ -2,11 +2,12 @@ import { generatePDF, type PDFResult } from 'react-native-html-to-pdf';
 import { UserFacingError } from '../../domain/error/UserFacingError';
 import type { FileStore } from '../FileStore';
 import type { PdfRenderer, PdfRequest } from '../PdfRenderer';
+import { rejectAfterTimeout, TimeoutError } from '../rejectAfterTimeout';
 import { TaskQueue } from '../TaskQueue';
 import { parseNativeError, throwIfDiskFull, toUserFacingError } from './nativeError';
 
 /** Android rejects with `TIMEOUT_CODE` after 30 seconds. iOS has no timeout of its own. */
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MILLISECONDS = 60_000;
 const TIMEOUT_CODE = 'PDF_CONVERSION_TIMEOUT';
 const FILE_NAME_PREFIX = 'pdf-output-';
 
@@ -14,21 +15,17 @@ const TIMEOUT_MESSAGE = 'The PDF took too long to create. Try again with fewer h
 const FAILURE_MESSAGE = 'The PDF could not be created. Try again.';
 
 function generateWithTimeout(request: PdfRequest, fileName: string): Promise<PDFResult> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject({ code: TIMEOUT_CODE }), TIMEOUT_MS);
-    // `directory` is omitted because it selects external storage on Android.
-    generatePDF({
-      html: request.html,
-      fileName,
-      width: Math.round(request.widthPoints),
-      height: Math.round(request.heightPoints),
-      padding: 0,
-      bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
-    })
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
+  // `directory` is omitted because it selects external storage on Android.
+  const generation = generatePDF({
+    html: request.html,
+    fileName,
+    width: Math.round(request.widthPoints),
+    height: Math.round(request.heightPoints),
+    padding: 0,
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
   });
+  return rejectAfterTimeout(generation, TIMEOUT_MILLISECONDS);
 }
 
 export function createPdfRenderer(fileStore: FileStore, createId: () => string): PdfRenderer {
@@ -53,7 +50,7 @@ export function createPdfRenderer(fileStore: FileStore, createId: () => string):
       }
       await fileStore.moveFile(generatedPath, request.outputPath);
     } catch (error) {
-      if (parseNativeError(error).code === TIMEOUT_CODE) {
+      if (error instanceof TimeoutError || parseNativeError(error).code === TIMEOUT_CODE) {
         throw new UserFacingError(TIMEOUT_MESSAGE, { cause: error });
       }
       await throwIfDiskFull(error, fileStore);
