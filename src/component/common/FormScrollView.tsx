@@ -1,5 +1,14 @@
-import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import {
+  Keyboard,
   ScrollView,
   StyleSheet,
   View,
@@ -23,14 +32,22 @@ export function FormScrollView({ contentStyle, children }: Props): ReactElement 
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<HostInstance>(null);
   const scrollOffset = useRef(0);
+  const viewportHeight = useRef(0);
 
-  function revealFocusedInput(viewportHeight: number): void {
+  function revealFocusedInput(): void {
     if (contentRef.current === null) return;
     focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const y = top + height + spacing.lg - viewportHeight;
+      const y = top + height + spacing.lg - viewportHeight.current;
       if (y > scrollOffset.current) scrollViewRef.current?.scrollTo({ y });
     });
   }
+
+  // iOS limits `scrollTo` by the size that the view has while it is still shrinking.
+  const handleKeyboardShown = useEffectEvent(revealFocusedInput);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShown());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <ScrollView
@@ -42,7 +59,10 @@ export function FormScrollView({ contentStyle, children }: Props): ReactElement 
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={({ nativeEvent }) => revealFocusedInput(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => {
+        viewportHeight.current = nativeEvent.layout.height;
+        revealFocusedInput();
+      }}
       contentContainerStyle={styles.contentContainer}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>

@@ -2,12 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from './FormScrollView';
 import { spacing } from './theme';
+import { useKeyboardTop } from './useKeyboardTop';
 
 const MAX_READABLE_WIDTH = 680;
+/** A header, one field and a footer. A phone in landscape has less above its keyboard. */
+const MIN_HEIGHT_WITH_PINNED_FOOTER = 260;
 
 export interface FrameContentProps {
   header?: ReactNode;
-  /** Pinned under the content, above the keyboard. */
+  /** Pinned under the content and above the keyboard, unless it would hide the focused field. */
   footer?: ReactNode;
   /** False when `children` scroll by themselves, as a virtualized list does. */
   isScrollable?: boolean;
@@ -31,7 +34,9 @@ export function FrameContent({
   children,
 }: Props): ReactElement {
   const columnStyle = [styles.column, !isFullWidth && styles.readableColumn];
-  const contentInset = footer ? 0 : bottomInset;
+  const visibleHeight = useKeyboardTop() ?? Infinity;
+  const isFooterPinned = !isScrollable || visibleHeight >= MIN_HEIGHT_WITH_PINNED_FOOTER;
+  const contentInset = footer && isFooterPinned ? 0 : bottomInset;
   return (
     <>
       {header ? <View style={[columnStyle, styles.header]}>{header}</View> : null}
@@ -40,6 +45,7 @@ export function FrameContent({
           contentStyle={[columnStyle, styles.content, { paddingBottom: contentInset + spacing.lg }]}
         >
           {children}
+          {!isFooterPinned && footer}
         </FormScrollView>
       ) : (
         <View
@@ -53,7 +59,7 @@ export function FrameContent({
           {children}
         </View>
       )}
-      {footer ? (
+      {footer && isFooterPinned ? (
         <View
           style={[columnStyle, styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}
         >

@@ -1,14 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTransitionValue } from './animation';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { radius, spacing, useTheme } from './theme';
 
 interface Props {
@@ -79,10 +73,8 @@ export function ModalFrame({
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the bottom safe area, so that part of the padding goes under it.
-        keyboardVerticalOffset={-Math.max(insets.bottom - spacing.lg, 0)}
+      <KeyboardInsetView
+        bottomInset={insets.bottom}
         style={[styles.container, isDialog && styles.dialogContainer]}
       >
         <Animated.View
@@ -99,7 +91,7 @@ export function ModalFrame({
         >
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </View>
   );
 }

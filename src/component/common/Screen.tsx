@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FrameContent, type FrameContentProps } from './FrameContent';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { spacing, useTheme } from './theme';
+import { useLayout } from './useLayout';
 
 interface Props extends FrameContentProps {
-  /** False above the tab bar, which covers the bottom safe area itself. */
+  /** False inside a tab, where the tab bar covers the bottom safe area unless it is a side rail. */
   hasBottomInset?: boolean;
 }
 
@@ -13,13 +15,11 @@ interface Props extends FrameContentProps {
 export function Screen({ hasBottomInset = true, ...contentProps }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottomInset = hasBottomInset ? insets.bottom : 0;
+  const hasSideRail = useLayout() === 'tabletWide';
+  const bottomInset = hasBottomInset || hasSideRail ? insets.bottom : 0;
   return (
-    <KeyboardAvoidingView
-      // Android needs this too: an edge-to-edge window is not resized for the keyboard.
-      behavior="padding"
-      // The keyboard covers the bottom safe area, so that part of the padding goes under it.
-      keyboardVerticalOffset={-Math.max(bottomInset - spacing.lg, 0)}
+    <KeyboardInsetView
+      bottomInset={bottomInset}
       style={[
         styles.screen,
         {
@@ -31,7 +31,7 @@ export function Screen({ hasBottomInset = true, ...contentProps }: Props): React
       ]}
     >
       <FrameContent {...contentProps} bottomInset={bottomInset} />
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 
