@@ -7,6 +7,7 @@ import {
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTheme } from '../component/common/theme';
 import { PaywallContext } from '../component/hook/usePaywall';
+import { FirstUnlockGate } from '../component/lock/FirstUnlockGate';
 import type { PaywallReason } from '../domain/tier/paywallReason';
 import { RootStack } from './rootStack';
 import { renderBackupRoutes } from './route/backupRoutes';
@@ -18,6 +19,7 @@ import { renderImportRoutes } from './route/importRoutes';
 import { renderReminderRoutes } from './route/reminderRoutes';
 import { renderTemplateRoutes } from './route/templateRoutes';
 import { renderTierRoutes } from './route/tierRoutes';
+import { RouteLayout } from './RouteLayout';
 import type { RootParams } from './routeTypes';
 import { TabNavigator } from './TabNavigator';
 import { useNotificationNavigation } from './useNotificationNavigation';
@@ -38,25 +40,30 @@ export function RootNavigator(): ReactNode {
 
   return (
     <PaywallContext value={openPaywall}>
-      <NavigationContainer
-        ref={navigationRef}
-        onReady={() => setIsReady(true)}
-        theme={navigationTheme}
-        documentTitle={{ enabled: false }}
-      >
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
-          <RootStack.Screen name="Tabs" component={TabNavigator} />
-          {renderCredentialRoutes()}
-          {renderHolderRoutes()}
-          {renderEvidenceRoutes()}
-          {renderReminderRoutes()}
-          {renderTierRoutes()}
-          {renderTemplateRoutes()}
-          {renderExportRoutes()}
-          {renderImportRoutes()}
-          {renderBackupRoutes()}
-        </RootStack.Navigator>
-      </NavigationContainer>
+      <FirstUnlockGate>
+        <NavigationContainer
+          ref={navigationRef}
+          onReady={() => setIsReady(true)}
+          theme={navigationTheme}
+          documentTitle={{ enabled: false }}
+        >
+          <RootStack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
+          >
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {renderCredentialRoutes()}
+            {renderHolderRoutes()}
+            {renderEvidenceRoutes()}
+            {renderReminderRoutes()}
+            {renderTierRoutes()}
+            {renderTemplateRoutes()}
+            {renderExportRoutes()}
+            {renderImportRoutes()}
+            {renderBackupRoutes()}
+          </RootStack.Navigator>
+        </NavigationContainer>
+      </FirstUnlockGate>
     </PaywallContext>
   );
 }

@@ -57,6 +57,12 @@ describe('at launch', () => {
     expect(screen.getByText('Master electrician')).toBeVisible();
   });
 
+  it('mounts no list behind the lock', async () => {
+    await launchApp('cancelled');
+
+    expect(screen.queryByText('Master electrician', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('stays locked and says so after a failed attempt', async () => {
     await launchApp('failed');
 

@@ -1,11 +1,12 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { IconTile } from '../common/IconTile';
 import { Screen } from '../common/Screen';
+import { useAndroidBack } from '../common/useAndroidBack';
 import { useLifecycleListener } from '../hook/useLifecycleListener';
 import { useServices } from '../hook/useServices';
 
@@ -41,15 +42,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactElement {
     if (event === 'active' && isPromptDue.current) void requestUnlock();
   });
 
-  // The newest listener runs first, so the navigator and the overlays do not see the press.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(true, () => BackHandler.exitApp());
 
   return (
     <View role="dialog" aria-modal aria-label="Lanyard is locked" style={StyleSheet.absoluteFill}>

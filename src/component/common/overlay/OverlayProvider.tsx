@@ -1,14 +1,7 @@
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { DateTimePickers } from '../../../api/DateTimePickers';
+import { useAndroidBack } from '../useAndroidBack';
 import { createOverlay } from './createOverlay';
 import { OverlayContext, type Overlay } from './useOverlay';
 
@@ -45,15 +38,7 @@ export function OverlayProvider({ dateTimePickers, children }: Props): ReactElem
   );
   const overlay = useMemo(() => createOverlay(open, dateTimePickers), [open, dateTimePickers]);
 
-  // The newest listener runs first, so this one takes precedence over the navigator's.
-  useEffect(() => {
-    if (topLayer === undefined || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topLayer.close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topLayer]);
+  useAndroidBack(topLayer !== undefined, () => topLayer?.close());
 
   // `collapsable={false}` keeps native views from being reparented when `aria-hidden` changes.
   return (
