@@ -9,6 +9,10 @@ export function getEvidencePath(fileStore: FileStore, relativePath: string): str
   return `${getEvidenceDirectory(fileStore)}/${relativePath}`;
 }
 
+export async function listEvidenceFileNames(fileStore: FileStore): Promise<Set<string>> {
+  return new Set(await fileStore.listFileNames(getEvidenceDirectory(fileStore)));
+}
+
 /** Holds picked files, exports and share copies. It is deleted at each launch. */
 export function getTemporaryDirectory(fileStore: FileStore): string {
   return `${fileStore.cacheDirectory}/temporary`;

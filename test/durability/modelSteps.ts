@@ -11,6 +11,7 @@ import { changeDefaultReminderTime } from '../../src/store/reminder/reminderActi
 import * as templateActions from '../../src/store/template/templateActions';
 import { refreshEntitlement } from '../../src/store/tier/entitlementActions';
 import { readTime } from '../../src/store/timeSlice';
+import { restoreBackupBytes, saveBackup } from '../support/backupSupport';
 import { previewCsv } from '../support/importPreview';
 import { findCredential } from '../support/recordLookup';
 import type { TestStore } from '../support/testStore';
@@ -147,6 +148,7 @@ export const STEPS = {
     app.services.billing.isPro = random.getInteger(0, 2) > 0;
     return app.run(refreshEntitlement(new AbortController().signal));
   },
+  backUpAndRestore: async ({ app }: Simulation) => restoreBackupBytes(app, await saveBackup(app)),
   restart: async (simulation: Simulation) => {
     simulation.app = await simulation.app.restart();
     await simulation.app.run(reconcileNotifications());

@@ -1,3 +1,4 @@
+import { listEvidenceFiles } from '../../src/domain/backup/recordSummary';
 import type { ExportOptions } from '../../src/domain/export/exportOptions';
 import { buildReportHtml } from '../../src/domain/export/report/buildReportHtml';
 import { getPaperSize } from '../../src/domain/export/report/paperSize';
@@ -41,7 +42,7 @@ export function getReportHtml(
     paperSize: getPaperSize(locale),
     time: '09:41',
     timeZoneName: 'America/Chicago',
-    missingPaths: new Set<string>(),
+    storedNames: new Set(listEvidenceFiles(records).map(({ relativePath }) => relativePath)),
   };
   return buildReportHtml(getExportContent(records, options), reportOptions, ignoreProgress);
 }

@@ -1,3 +1,4 @@
+import type { SingletonName, Singletons } from '../../domain/record/types';
 import type { FileStore } from '../FileStore';
 import type { KeyValueStore } from '../KeyValueStore';
 import { getRecoveryDirectory } from './snapshotFiles';
@@ -35,10 +36,14 @@ export async function saveRawValues(
   }
 }
 
-export function readAppLockSetting(rawValues: RawValues): boolean {
+/** Returns the stored fields of a singleton record, or none if its value is damaged. */
+export function readSingleton<Name extends SingletonName>(
+  rawValues: RawValues,
+  name: Name,
+): Partial<Singletons[Name]> {
   try {
-    return JSON.parse(rawValues.get('device') ?? '{}').isAppLockEnabled === true;
+    return JSON.parse(rawValues.get(name) ?? '{}') ?? {};
   } catch {
-    return false;
+    return {};
   }
 }

@@ -94,6 +94,7 @@ export const parseCredential = createObjectParser<Credential>({
   category: parseCategory,
   issuer: parseOptionalText,
   identifier: parseOptionalText,
+  revertedIdentifiers: allowNull(createListParser(parseText)),
   notes: parseOptionalText,
   requirementKey: allowNull(parseKey),
   archived: parseBoolean,

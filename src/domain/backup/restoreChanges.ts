@@ -58,5 +58,7 @@ export function replaceRecords(draft: RecordsDraft, records: PortableRecords): v
   for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
     if (!getEntry(records.credentials, credentialId)) draft.remove('plannerUnlocks', credentialId);
   }
+  // A free reminder that fell due between the backup and now was never delivered on this device.
+  draft.update('entitlement', { reminderRestartMinute: draft.localMinute });
   if (exceedsFreeTier(records, draft.records)) applyDowngrade(draft);
 }

@@ -72,6 +72,7 @@ export function addCredential(
     category: input.category,
     issuer: input.issuer,
     identifier: input.identifier,
+    revertedIdentifiers: null,
     notes: input.notes,
     requirementKey,
     archived: false,
@@ -152,7 +153,14 @@ export function removeLastRenewal(draft: RecordsDraft, credentialId: string): vo
   if (!previous) throw new UserFacingError('There is no renewal to undo.');
   const restoredPeriod = { ...previous, supersededDetails: null };
   draft.put('periods', credentialId, [...earlierPeriods.slice(0, -1), restoredPeriod]);
-  patchCredential(draft, credentialId, { ...previous.supersededDetails });
+  const { identifier, revertedIdentifiers } = requireCredential(draft.records, credentialId);
+  const isReverted = identifier !== null && identifier !== previous.supersededDetails?.identifier;
+  patchCredential(draft, credentialId, {
+    ...previous.supersededDetails,
+    revertedIdentifiers: isReverted
+      ? [...(revertedIdentifiers ?? []), identifier]
+      : revertedIdentifiers,
+  });
   restartReminderSchedule(draft, credentialId);
 }
 

@@ -19,6 +19,10 @@ test('an identifier that contains another is masked whole', () => {
   expect(redactIdentifiers('X12345678', ['12345', 'X12345678'])).toBe('••••5678');
 });
 
+test('a number is masked where it is written without its prefix', () => {
+  expect(redactIdentifiers('Nurse 48213377', ['RN 48213377'])).toBe('Nurse ••••3377');
+});
+
 test('a short identifier is masked only as a whole word', () => {
   expect(redactIdentifiers('No. 12 of 2012', ['12'])).toBe('No. •••• of 2012');
 });

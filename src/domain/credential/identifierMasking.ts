@@ -5,6 +5,8 @@ const VISIBLE_CHARACTER_COUNT = 4;
 
 // People retype a number with other separators: `AB-123 45` and `ab12345` are the same number.
 export const IDENTIFIER_SEPARATORS = /[\s\-‐-―._/]/g;
+const DIGIT = /\d/;
+const PREFIXED_NUMBER = /^\D+(\d.{4,})$/;
 const OPTIONAL_SEPARATORS = `${IDENTIFIER_SEPARATORS.source}*`;
 
 export function maskIdentifier(identifier: string): string {
@@ -15,6 +17,7 @@ export function maskIdentifier(identifier: string): string {
 /** Returns the current and earlier identifiers of `credential`. */
 export function listIdentifiers(credential: Credential, periods: readonly Period[]): string[] {
   const identifiers = credential.identifier === null ? [] : [credential.identifier];
+  if (credential.revertedIdentifiers) identifiers.push(...credential.revertedIdentifiers);
   for (const period of periods) {
     const identifier = period.supersededDetails?.identifier;
     if (identifier && !identifiers.includes(identifier)) identifiers.push(identifier);
@@ -22,10 +25,13 @@ export function listIdentifiers(credential: Credential, periods: readonly Period
   return identifiers;
 }
 
-function redactIdentifier(text: string, identifier: string): string {
-  // Most titles have no digit, and compiling a pattern per credential is slow.
-  if (!/\d/.test(text) && /\d/.test(identifier)) return text;
+/** People also write `RN 48213377` without its prefix. */
+export function listSpellings(identifier: string): string[] {
+  const numberPart = PREFIXED_NUMBER.exec(identifier)?.[1];
+  return numberPart === undefined ? [identifier] : [identifier, numberPart];
+}
 
+function redactIdentifier(text: string, identifier: string): string {
   const characters = [...identifier.replace(IDENTIFIER_SEPARATORS, '')];
   if (characters.length === 0) return text;
   const pattern = characters
@@ -40,10 +46,12 @@ function redactIdentifier(text: string, identifier: string): string {
 
 /** Masks each of `identifiers` where it occurs in `text`, such as a title, note or file name. */
 export function redactIdentifiers(text: string, identifiers: readonly string[]): string {
-  // Longest first, because one identifier can contain another.
-  const orderedIdentifiers =
-    identifiers.length > 1 ? [...identifiers].sort((a, b) => b.length - a.length) : identifiers;
-  return orderedIdentifiers.reduce(redactIdentifier, text);
+  // Most titles have no digit, and compiling a pattern per credential is slow.
+  const spellings = DIGIT.test(text)
+    ? identifiers.flatMap(listSpellings)
+    : identifiers.filter((identifier) => !DIGIT.test(identifier));
+  // Longest first, because one spelling can contain another.
+  return spellings.sort((left, right) => right.length - left.length).reduce(redactIdentifier, text);
 }
 
 export function getRedactedTitle(credential: Credential, periods: readonly Period[]): string {

@@ -2,6 +2,7 @@ import type { CredentialRow } from '../credential/credentialRow';
 import {
   IDENTIFIER_SEPARATORS,
   listIdentifiers,
+  listSpellings,
   redactIdentifiers,
 } from '../credential/identifierMasking';
 import { cacheByText } from '../text/cacheByText';
@@ -28,16 +29,18 @@ export function createExportRedactor(rows: readonly CredentialRow[]): Redact {
   const digitlessKeyLengths = new Set<number>();
 
   rows.forEach(({ credential, periods }) => {
-    listIdentifiers(credential, periods).forEach((identifier) => {
-      const key = toSearchKey(identifier);
-      const hasDigit = DIGIT.test(key);
-      identifiersByKey.set(key, identifier);
-      keyLengths.add(key.length);
-      if (!hasDigit) digitlessKeyLengths.add(key.length);
-      if (hasDigit && key.length >= MIN_DISTINCTIVE_LENGTH) return;
-      const holderIds = holderIdsByAmbiguousKey.get(key) ?? new Set();
-      holderIdsByAmbiguousKey.set(key, holderIds.add(credential.holderId));
-    });
+    listIdentifiers(credential, periods)
+      .flatMap(listSpellings)
+      .forEach((identifier) => {
+        const key = toSearchKey(identifier);
+        const hasDigit = DIGIT.test(key);
+        identifiersByKey.set(key, identifier);
+        keyLengths.add(key.length);
+        if (!hasDigit) digitlessKeyLengths.add(key.length);
+        if (hasDigit && key.length >= MIN_DISTINCTIVE_LENGTH) return;
+        const holderIds = holderIdsByAmbiguousKey.get(key) ?? new Set();
+        holderIdsByAmbiguousKey.set(key, holderIds.add(credential.holderId));
+      });
   });
 
   const findKeys = cacheByText((text) => {

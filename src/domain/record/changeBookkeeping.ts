@@ -1,7 +1,7 @@
 import { EVIDENCE_DIRECTORY_NAME } from './directoryNames';
 import { hasPortableChange } from './records';
 import type { RecordsDraft } from './RecordsDraft';
-import { getShard, listChangedShardIndexes } from './shardedCollection';
+import { getShard, isEmpty, listChangedShardIndexes } from './shardedCollection';
 import type { Records } from './types';
 
 /** `path` is relative to the documents directory. The file is deleted after the write. */
@@ -28,10 +28,9 @@ export function scheduleRemovedEvidenceDeletions(draft: RecordsDraft, previous: 
 /** Notes that the snapshot and the last backup no longer match the records. */
 export function markUnsavedChange(draft: RecordsDraft, previous: Records): void {
   if (!hasPortableChange(previous, draft.records)) return;
-  const { isSnapshotStale, firstUnsavedChangeAt } = draft.records.device;
-  if (isSnapshotStale && firstUnsavedChangeAt !== null) return;
-  draft.update('device', {
-    isSnapshotStale: true,
-    firstUnsavedChangeAt: firstUnsavedChangeAt ?? draft.now,
-  });
+  const { device, holders } = draft.records;
+  // Without a holder there is nothing worth a backup.
+  const firstUnsavedChangeAt = isEmpty(holders) ? null : (device.firstUnsavedChangeAt ?? draft.now);
+  if (device.isSnapshotStale && device.firstUnsavedChangeAt === firstUnsavedChangeAt) return;
+  draft.update('device', { isSnapshotStale: true, firstUnsavedChangeAt });
 }

@@ -38,7 +38,7 @@ export const EMPTY_RECORDS: Records = {
     isPro: false,
     lastEntitlementCheck: null,
     downgradedAt: null,
-    downgradedAtMinute: null,
+    reminderRestartMinute: null,
   },
   device: {
     isAppLockEnabled: false,

@@ -44,6 +44,10 @@ export function countEntries(collection: ShardedCollection<unknown>): number {
   return collection.reduce((count, shard) => count + Object.keys(shard).length, 0);
 }
 
+export function isEmpty(collection: ShardedCollection<unknown>): boolean {
+  return collection.every((shard) => Object.keys(shard).length === 0);
+}
+
 export function listChangedShardIndexes(
   previous: ShardedCollection<unknown>,
   next: ShardedCollection<unknown>,

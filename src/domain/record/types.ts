@@ -64,6 +64,8 @@ export interface Credential {
   category: Category;
   issuer: string | null;
   identifier: string | null;
+  /** The identifiers of undone renewals. They stay masked in the evidence that remains. */
+  revertedIdentifiers: readonly string[] | null;
   notes: string | null;
   /** Links to a requirement in the template version of the holder. */
   requirementKey: string | null;
@@ -157,8 +159,8 @@ export interface Entitlement {
   /** The time of the last successful store reply. */
   lastEntitlementCheck: Instant | null;
   downgradedAt: Instant | null;
-  /** `downgradedAt` as a wall-clock time, to compare with reminders. */
-  downgradedAtMinute: LocalMinute | null;
+  /** The last downgrade or restore. The free tier's reminders are judged again from it. */
+  reminderRestartMinute: LocalMinute | null;
 }
 
 export interface DeviceState {

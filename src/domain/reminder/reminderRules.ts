@@ -22,7 +22,7 @@ export interface ReminderContext {
   now: Instant;
   isPro: boolean;
   downgradedAt: Instant | null;
-  downgradedAtMinute: LocalMinute | null;
+  reminderRestartMinute: LocalMinute | null;
   defaultMinuteOfDay: number;
   /** Memoized, because each offset lookup is a native call. */
   getInstant(localMinute: LocalMinute): Instant;
@@ -38,7 +38,7 @@ export function createReminderContext(
     now,
     isPro: hasProFeatures(records),
     downgradedAt: records.entitlement.downgradedAt,
-    downgradedAtMinute: records.entitlement.downgradedAtMinute,
+    reminderRestartMinute: records.entitlement.reminderRestartMinute,
     defaultMinuteOfDay: toMinuteOfDay(records.settings.reminderTime),
     getInstant(localMinute) {
       const instant = instants.get(localMinute) ?? toInstant(localMinute, getOffset);
@@ -72,10 +72,10 @@ export function getFireMinute(
 /** A reminder whose time is not after this minute is skipped. */
 export function getScheduleStart(
   { changedAtMinute }: ReminderSchedule,
-  { isPro, downgradedAtMinute }: ReminderContext,
+  { isPro, reminderRestartMinute }: ReminderContext,
 ): LocalMinute {
-  if (isPro || downgradedAtMinute === null) return changedAtMinute;
-  return Math.max(changedAtMinute, downgradedAtMinute);
+  if (isPro || reminderRestartMinute === null) return changedAtMinute;
+  return Math.max(changedAtMinute, reminderRestartMinute);
 }
 
 /** A downgrade resets the choice to the default until the user chooses again. */

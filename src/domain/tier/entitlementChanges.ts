@@ -22,7 +22,7 @@ export function applyDowngrade(draft: RecordsDraft): void {
   draft.update('entitlement', {
     isPro: false,
     downgradedAt: draft.now,
-    downgradedAtMinute: draft.localMinute,
+    reminderRestartMinute: draft.localMinute,
   });
 }
 

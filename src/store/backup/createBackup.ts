@@ -1,4 +1,4 @@
-import { createWorkDirectory, getEvidenceDirectory, getEvidencePath } from '../../api/filePaths';
+import { createWorkDirectory, getEvidencePath, listEvidenceFileNames } from '../../api/filePaths';
 import type { FileStore } from '../../api/FileStore';
 import { computeChecksum, writeManifest, writeRecordFiles } from '../../api/repository/recordFiles';
 import { sumByteCounts } from '../../domain/backup/archiveEntries';
@@ -27,7 +27,7 @@ async function listPresentFiles(
   fileStore: FileStore,
   records: PortableRecords,
 ): Promise<EvidenceFile[]> {
-  const remainingNames = new Set(await fileStore.listFileNames(getEvidenceDirectory(fileStore)));
+  const remainingNames = await listEvidenceFileNames(fileStore);
   // Deleting each name as it matches also lists a file once if two records share it.
   return listEvidenceFiles(records).filter((file) => remainingNames.delete(file.relativePath));
 }

@@ -1,4 +1,4 @@
-import { readAppLockSetting, readRawValues, saveRawValues } from '../../api/repository/rawValues';
+import { readRawValues, readSingleton, saveRawValues } from '../../api/repository/rawValues';
 import { copySnapshotsToRecovery } from '../../api/repository/snapshotFiles';
 import { sumByteCounts } from '../../domain/backup/archiveEntries';
 import { renameEvidenceFiles, replaceRecords } from '../../domain/backup/restoreChanges';
@@ -30,9 +30,11 @@ function commitReplacement({ isSnapshotDeclined, ...change }: Replacement): AppT
             const rawValues = await readRawValues(keyValueStore);
             await saveRawValues(fileStore, rawValues, draft.createId());
             if (isSnapshotDeclined) await copySnapshotsToRecovery(fileStore);
-            // Recovering must not turn the app lock off.
-            const isAppLockEnabled = readAppLockSetting(rawValues);
+            // Recovering must neither turn the app lock off nor end Pro while offline.
+            const isAppLockEnabled = readSingleton(rawValues, 'device').isAppLockEnabled === true;
             draft.update('device', { isAppLockEnabled, isSnapshotStale: true });
+            const { isPro, lastEntitlementCheck = null } = readSingleton(rawValues, 'entitlement');
+            if (isPro === true) draft.update('entitlement', { isPro, lastEntitlementCheck });
           }
           await change.apply(draft);
         },

@@ -1,4 +1,4 @@
-import { getEvidenceDirectory } from '../../api/filePaths';
+import { listEvidenceFileNames } from '../../api/filePaths';
 import { readManifest, readRecordFiles } from '../../api/repository/recordFiles';
 import {
   getRecoveryDirectory,
@@ -62,7 +62,7 @@ export function openSnapshot(
       const records = await readRecordFiles(fileStore, pathPrefix, manifest, (fraction) =>
         reporter.reportAndYield('verifyRecords', fraction),
       );
-      const fileNames = new Set(await fileStore.listFileNames(getEvidenceDirectory(fileStore)));
+      const fileNames = await listEvidenceFileNames(fileStore);
       const missingFileCount = countMissingFiles(records, fileNames);
       return { kind: 'snapshot', createdAt: manifest.createdAt, records, missingFileCount };
     } catch (cause) {

@@ -1,7 +1,9 @@
 import { buildRecords } from '../../../dev/sample/buildRecords';
 import { findCredential } from '../../../test/support/recordLookup';
 import { createTestStore } from '../../../test/support/testStore';
+import { listIdentifiers } from '../../domain/credential/identifierMasking';
 import { getPeriods } from '../../domain/record/accessors';
+import { createHolder } from '../holder/holderActions';
 import { selectActiveRows, selectRankedRows } from '../selectors';
 import {
   archiveCredential,
@@ -22,6 +24,7 @@ const RENEWAL = {
 
 async function openStore(credential = { ...DATES, issuer: 'Old', identifier: 'A1' }) {
   const records = buildRecords({
+    isPro: true,
     templates: [{ name: 'Crew', versions: [[{ title: 'Policy' }]] }],
     holders: [
       { name: 'Dana', templateName: 'Crew', credentials: [{ title: 'Policy', ...credential }] },
@@ -51,10 +54,20 @@ test('a renewal keeps the earlier period with its issuer and identifier', async 
 
 test('undoing a renewal restores the period, issuer and identifier', async () => {
   const { run, getRows, id } = await openStore();
-  const rowsBefore = getRows();
+  const [rowBefore] = getRows();
   await run(recordRenewal(id, RENEWAL));
   await run(undoLastRenewal(id));
-  expect(getRows()).toEqual(rowsBefore);
+  expect(getRows()).toMatchObject([
+    { periods: rowBefore.periods, credential: { issuer: 'Old', identifier: 'A1' } },
+  ]);
+});
+
+test('the identifier of an undone renewal stays among those to mask', async () => {
+  const { run, getRows, id } = await openStore();
+  await run(recordRenewal(id, RENEWAL));
+  await run(undoLastRenewal(id));
+  const [{ credential, periods }] = getRows();
+  expect(listIdentifiers(credential, periods)).toEqual(['A1', 'B2']);
 });
 
 test('the only period cannot be undone', async () => {
@@ -80,6 +93,26 @@ test('a new credential fills the placeholder of the same title', async () => {
   const { run, getRows, id, input } = await openStore({ isPlaceholder: true });
   await run(createCredential({ ...input, title: 'policy', dates: DATES }));
   expect(getRows()).toMatchObject([{ credential: { id }, state: 'expiring' }]);
+});
+
+test('a new credential with only a title leaves the placeholder of that title Missing', async () => {
+  const { run, getRows, input } = await openStore({ isPlaceholder: true });
+  await run(createCredential({ ...input, dates: { issueDate: null, expiryDate: null } }));
+  expect(getRows()).toMatchObject([{ state: 'missing' }]);
+});
+
+test('a new credential takes the requirement of an archived one with its title', async () => {
+  const { run, store, input } = await openStore({ archived: true });
+  await run(createCredential({ ...input, dates: DATES }));
+  expect(selectActiveRows(store.getState())).toMatchObject([{ requirement: { title: 'Policy' } }]);
+});
+
+test('a moved credential replaces the placeholder of its new holder', async () => {
+  const { run, getRows, input } = await openStore({ isPlaceholder: true });
+  const otherHolderId = await run(createHolder({ name: 'Omar', roleLabel: null }));
+  const id = await run(createCredential({ ...input, holderId: otherHolderId, dates: DATES }));
+  await run(editCredential(id, { ...input, dates: DATES }));
+  expect(getRows()).toMatchObject([{ credential: { id }, requirement: { title: 'Policy' } }]);
 });
 
 test('deleting a required credential leaves an empty placeholder', async () => {

@@ -1,5 +1,4 @@
 import {
-  addCredential,
   addRenewal,
   removeCredential,
   removeLastRenewal,
@@ -8,44 +7,51 @@ import {
   type CredentialInput,
   type RenewalInput,
 } from '../../domain/credential/credentialChanges';
-import { getPeriods, listHolderCredentials } from '../../domain/record/accessors';
-import type { Credential, Records } from '../../domain/record/types';
-import { normalizeText } from '../../domain/text/normalizeText';
+import {
+  addOrFillCredential,
+  linkToOpenRequirement,
+} from '../../domain/credential/requirementLinking';
+import { requireCredential } from '../../domain/record/accessors';
+import type { RecordsDraft } from '../../domain/record/RecordsDraft';
 import { commitChange } from '../commitChange';
 import { prepareEvidence, type PendingEvidence } from '../evidence/prepareEvidence';
 import type { AppThunk } from '../types';
 
-function findMatchingPlaceholder(records: Records, input: CredentialInput): Credential | undefined {
-  const titleKey = normalizeText(input.title);
-  return listHolderCredentials(records, input.holderId).find(
-    (credential) =>
-      credential.requirementKey !== null &&
-      !credential.archived &&
-      getPeriods(records, credential.id).length === 0 &&
-      normalizeText(credential.title) === titleKey,
-  );
+/** Commits `change` and the evidence for the credential whose id it returns, in one write. */
+function commitWithEvidence(
+  pendingEvidence: PendingEvidence | null,
+  change: (draft: RecordsDraft) => string,
+): AppThunk<string> {
+  return (dispatch, _, { services }) => {
+    const evidence = pendingEvidence && prepareEvidence(pendingEvidence, services.createId);
+    return dispatch(
+      commitChange({
+        fileCopies: evidence?.fileCopies,
+        apply(draft) {
+          const credentialId = change(draft);
+          evidence?.apply(draft, credentialId);
+          return credentialId;
+        },
+      }),
+    );
+  };
 }
 
-/** Fills the holder's placeholder of the same title if there is one. Resolves with the id. */
-export function createCredential(input: CredentialInput): AppThunk<string> {
-  return commitChange({
-    apply(draft) {
-      const placeholder = findMatchingPlaceholder(draft.records, input);
-      if (!placeholder) return addCredential(draft, input);
-      updateCredential(draft, placeholder.id, {
-        ...input,
-        issuer: input.issuer ?? placeholder.issuer,
-        identifier: input.identifier ?? placeholder.identifier,
-        notes: input.notes ?? placeholder.notes,
-      });
-      return placeholder.id;
-    },
-  });
+/** Resolves with the id of the new credential, or of the placeholder that it filled. */
+export function createCredential(
+  input: CredentialInput,
+  pendingEvidence: PendingEvidence | null = null,
+): AppThunk<string> {
+  return commitWithEvidence(pendingEvidence, (draft) => addOrFillCredential(draft, input));
 }
 
 export function editCredential(credentialId: string, input: CredentialInput): AppThunk {
   return commitChange({
-    apply: (draft) => updateCredential(draft, credentialId, input),
+    apply(draft) {
+      const previousHolderId = requireCredential(draft.records, credentialId).holderId;
+      updateCredential(draft, credentialId, input);
+      if (input.holderId !== previousHolderId) linkToOpenRequirement(draft, credentialId);
+    },
     // Moving a required credential adds a placeholder, and editing must work on every tier.
     isLimitExempt: true,
   });
@@ -55,19 +61,11 @@ export function recordRenewal(
   credentialId: string,
   input: RenewalInput,
   pendingEvidence: PendingEvidence | null = null,
-): AppThunk {
-  return (dispatch, _, { services }) => {
-    const evidence = pendingEvidence && prepareEvidence(pendingEvidence, services.createId);
-    return dispatch(
-      commitChange({
-        fileCopies: evidence?.fileCopies,
-        apply(draft) {
-          addRenewal(draft, credentialId, input);
-          evidence?.apply(draft, credentialId);
-        },
-      }),
-    );
-  };
+): AppThunk<string> {
+  return commitWithEvidence(pendingEvidence, (draft) => {
+    addRenewal(draft, credentialId, input);
+    return credentialId;
+  });
 }
 
 export function undoLastRenewal(credentialId: string): AppThunk {

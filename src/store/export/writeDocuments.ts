@@ -1,3 +1,4 @@
+import { listEvidenceFileNames } from '../../api/filePaths';
 import { toLocalMinute, toTimeOfDay } from '../../domain/date/localTime';
 import { buildCalendarFile } from '../../domain/export/calendarFile';
 import { buildCsvRegister } from '../../domain/export/csvRegister';
@@ -8,14 +9,14 @@ import type { ExportJob } from './exportJob';
 export async function writePdfReport(
   { content, services, reportProgress }: ExportJob,
   outputPath: string,
-  missingPaths: ReadonlySet<string> = new Set(),
 ): Promise<void> {
+  const storedNames = await listEvidenceFileNames(services.fileStore);
   const { clock, pdfRenderer } = services;
   const paperSize = getPaperSize(new Intl.DateTimeFormat().resolvedOptions().locale);
   const time = toTimeOfDay(toLocalMinute(clock.getNow(), clock.getUtcOffsetMinutes));
   const html = await buildReportHtml(
     content,
-    { paperSize, time, timeZoneName: clock.getTimeZoneName(), missingPaths },
+    { paperSize, time, timeZoneName: clock.getTimeZoneName(), storedNames },
     (fraction) => reportProgress('preparing', fraction),
   );
   await reportProgress('printing', null);

@@ -99,7 +99,7 @@ test('reports a missing file in the result, the archive and the report', async (
   const { result, texts, html } = await exportPackage([{ name: 'Dana', credentials }], ['card']);
   expect(result?.missingFileCount).toBe(1);
   expect(texts['Missing files.txt']).toContain('Evidence/Dana/License v1.jpg');
-  expect(html?.match(/File missing from this package/g)).toHaveLength(1);
+  expect(html?.match(/File missing/g)).toHaveLength(1);
 });
 
 test('refuses a package larger than the free storage and names the size', async () => {

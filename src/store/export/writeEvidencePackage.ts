@@ -1,4 +1,4 @@
-import { getEvidenceDirectory, getEvidencePath } from '../../api/filePaths';
+import { getEvidencePath, listEvidenceFileNames } from '../../api/filePaths';
 import { UserFacingError } from '../../domain/error/UserFacingError';
 import { getExportFileName } from '../../domain/export/exportFileName';
 import {
@@ -45,7 +45,7 @@ async function copyFiles(
 export async function writeEvidencePackage(job: ExportJob, outputPath: string): Promise<number> {
   const { content, onProgress, reportProgress } = job;
   const { fileStore, zipArchive } = job.services;
-  const storedNames = new Set(await fileStore.listFileNames(getEvidenceDirectory(fileStore)));
+  const storedNames = await listEvidenceFileNames(fileStore);
   const files = listPackageFiles(content);
   const storedFiles = files.filter(({ file }) => storedNames.has(file.relativePath));
   const missingFiles = files.filter(({ file }) => !storedNames.has(file.relativePath));
@@ -53,8 +53,7 @@ export async function writeEvidencePackage(job: ExportJob, outputPath: string): 
 
   const rootDirectory = `${job.workDirectory}/contents`;
   await fileStore.createDirectory(rootDirectory);
-  const missingPaths = new Set(missingFiles.map(({ file }) => file.relativePath));
-  await writePdfReport(job, `${rootDirectory}/${getExportFileName('pdf', content)}`, missingPaths);
+  await writePdfReport(job, `${rootDirectory}/${getExportFileName('pdf', content)}`);
   await writeCsvRegister(job, `${rootDirectory}/${getExportFileName('csv', content)}`);
   await copyFiles(job, storedFiles, rootDirectory);
   if (missingFiles.length > 0) {

@@ -132,6 +132,12 @@ describe('with an unreadable store', () => {
     expect(testStore.getRecords().device.isAppLockEnabled).toBe(true);
   });
 
+  test('recovering keeps the cached subscription', async () => {
+    const testStore = await createCorruptStore();
+    await restoreSnapshot(testStore);
+    expect(testStore.getRecords().entitlement.isPro).toBe(true);
+  });
+
   test('the store is not replaced when its raw values cannot be saved', async () => {
     const { run, services } = await createCorruptStore();
     const expectedBytes = getPersistedBytes(services);

@@ -25,7 +25,7 @@ function setIsPro(isPro: boolean) {
       draft.update('entitlement', {
         isPro,
         downgradedAt: draft.now,
-        downgradedAtMinute: draft.localMinute,
+        reminderRestartMinute: draft.localMinute,
       }),
   });
 }

@@ -34,6 +34,12 @@ test('deleting all data cancels the notifications', async () => {
   expect(services.notifier.pending.size).toBe(0);
 });
 
+test('deleting all data leaves no change that a backup should save', async () => {
+  const { run, getRecords } = await createTestStore({ records });
+  await run(deleteAllData());
+  expect(getRecords().device.firstUnsavedChangeAt).toBeNull();
+});
+
 test('deleting all data keeps the subscription', async () => {
   const { run, getRecords } = await createTestStore({ records });
   await run(deleteAllData());

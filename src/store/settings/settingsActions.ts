@@ -33,7 +33,7 @@ export function deleteAllData(): AppThunk {
       commitChange({
         async apply(draft) {
           draft.replacePortableRecords(EMPTY_RECORDS);
-          draft.update('device', { lastBackupAt: null, firstUnsavedChangeAt: null });
+          draft.update('device', { lastBackupAt: null });
           for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
             draft.remove('plannerUnlocks', credentialId);
           }

@@ -18,7 +18,7 @@ const PAGES_PER_CHUNK = 40;
 interface ReportOptions extends GenerationTime {
   paperSize: PaperSize;
   /** The relative paths of evidence files to flag as missing. */
-  missingPaths: ReadonlySet<string>;
+  storedNames: ReadonlySet<string>;
 }
 
 interface ReportEntry {
@@ -43,7 +43,7 @@ export async function buildReportHtml(
   }
   const layout = getReportLayout(options.paperSize);
   const summary = buildReportSummary(content, options);
-  const formatRow = createRowFormatter(content, options.missingPaths);
+  const formatRow = createRowFormatter(content, options.storedNames);
   const paginator = new ReportPaginator(layout, summary);
 
   await mapChunks(

@@ -31,10 +31,10 @@ function toParagraphs(style: TextStyleName, text: string | null | undefined | fa
   return text ? [{ style, text }] : [];
 }
 
-/** Returns a function that gives the text of a row. `missingPaths` are evidence files not found. */
+/** Returns a function that gives the text of a row. `storedNames` are the evidence files that exist. */
 export function createRowFormatter(
   content: ExportContent,
-  missingPaths: ReadonlySet<string>,
+  storedNames: ReadonlySet<string>,
 ): (row: CredentialRow) => ReportRow {
   const asOfDate = content.forecastDate ?? content.currentDate;
   const formatCachedDate = cacheByText(formatDate);
@@ -61,12 +61,12 @@ export function createRowFormatter(
       reference && `Ref. ${content.formatIdentifier(content.redact(reference, row.holder.id))}`,
       !content.isMasked && file?.fileName,
     );
-    const isFileMissing = file !== null && missingPaths.has(file.relativePath);
+    const isFileMissing = file !== null && !storedNames.has(file.relativePath);
     const isOutdated = isFromBeforeRenewal(evidence, row.periods);
     return toParagraphs('body', summarizeEvidence(evidence)).concat(
       toParagraphs('caption', details),
       toParagraphs('warning', isOutdated && 'From before this renewal'),
-      toParagraphs('warning', isFileMissing && 'File missing from this package'),
+      toParagraphs('warning', isFileMissing && 'File missing'),
     );
   }
 
