@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRecords } from '../../../dev/sample/buildRecords';
+import { chooseDocument } from '../../../test/support/evidenceActions';
 import { findCredential } from '../../../test/support/recordLookup';
 import { renderApp, waitForIdle } from '../../../test/support/renderApp';
 import { press, typeText } from '../../../test/support/userActions';
@@ -48,6 +49,31 @@ test('two quick presses save one credential', async () => {
   fireEvent.press(saveButton);
   await waitForIdle();
   expect(countEntries((await getStoredRecords()).credentials)).toBe(1);
+});
+
+test('a new credential is saved with its evidence', async () => {
+  const { services } = await openNewCredentialForm();
+  await typeText('Title', 'Forklift card');
+  await press(/^Add evidence/);
+  await chooseDocument(services, 'card.pdf');
+  await press('Save credential');
+  await press(/^Forklift card/);
+  expect(screen.getByRole('button', { name: 'card.pdf' })).toHaveTextContent(/Version 1/);
+});
+
+test('a retry after the evidence failed to save keeps one credential', async () => {
+  const { services, getStoredRecords } = await openNewCredentialForm();
+  await typeText('Title', 'Forklift card');
+  await press(/^Add evidence/);
+  await chooseDocument(services, 'card.pdf');
+  jest.spyOn(services.fileStore, 'copyFile').mockRejectedValueOnce(new Error('EIO'));
+  await press('Save credential');
+  expect(screen.getByText(/but its evidence is not/)).toBeOnTheScreen();
+
+  await press('Save credential');
+
+  const { credentials, evidence } = await getStoredRecords();
+  expect([countEntries(credentials), countEntries(evidence)]).toEqual([1, 1]);
 });
 
 test('saving a form with a masked number keeps the real one', async () => {

@@ -1,5 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { CredentialRow } from '../../domain/credential/credentialRow';
 import {
@@ -9,14 +9,19 @@ import {
   type CredentialFormValues,
 } from '../../domain/credential/credentialSchemas';
 import { listIdentifiers, redactIdentifiers } from '../../domain/credential/identifierMasking';
+import { getUserMessage, UserFacingError } from '../../domain/error/UserFacingError';
 import { createCredential, editCredential } from '../../store/credential/credentialActions';
+import { saveEvidence } from '../../store/evidence/evidenceActions';
+import type { PendingEvidence } from '../../store/evidence/prepareEvidence';
 import { selectActiveHolders, selectCredentialRow } from '../../store/selectors';
 import { Button } from '../common/Button';
 import { CategoryField } from '../common/CategoryField';
 import { ErrorBanner } from '../common/ErrorBanner';
+import { ListGroup } from '../common/ListGroup';
 import { ModalPage } from '../common/ModalPage';
 import { useToast } from '../common/toast/useToast';
 import { useDiscardGuard } from '../common/useDiscardGuard';
+import { PendingEvidenceRow } from '../evidence/PendingEvidenceRow';
 import { useAppDispatch, useAppSelector } from '../hook/storeHooks';
 import { useFormAction } from '../hook/useAction';
 import { useIdentifierReveal } from '../hook/useIdentifierReveal';
@@ -66,17 +71,29 @@ export function CredentialFormScreen({ credentialId, ...props }: Props): ReactEl
     resolver: joiResolver(credentialSchema),
     defaultValues: getDefaultValues(row, props.holderId ?? soleHolderId),
   });
-  const allowLeave = useDiscardGuard(form.formState.isDirty);
+  const [evidence, setEvidence] = useState<PendingEvidence | null>(null);
+  // Set once a new credential exists, so that a retry after an evidence failure adds no duplicate.
+  const [storedId, setStoredId] = useState(credentialId);
+  const allowLeave = useDiscardGuard(form.formState.isDirty || evidence !== null);
   const values = form.watch();
 
   const hiddenIdentifiers =
     row && !reveal.isRevealed ? listIdentifiers(row.credential, row.periods) : [];
   const redactText = (text: string): string => redactIdentifiers(text, hiddenIdentifiers);
 
+  async function saveAttachment(savedId: string, pending: PendingEvidence): Promise<void> {
+    await dispatch(saveEvidence(savedId, pending)).catch((error: unknown) => {
+      const advice = getUserMessage(error, 'Try again.');
+      throw new UserFacingError(`The credential is saved, but its evidence is not. ${advice}`);
+    });
+  }
+
   async function saveCredential(validValues: CredentialFormValues): Promise<void> {
     const input = toCredentialInput(validValues);
-    if (credentialId !== undefined) await dispatch(editCredential(credentialId, input));
-    const savedId = credentialId ?? (await dispatch(createCredential(input)));
+    if (storedId !== undefined) await dispatch(editCredential(storedId, input));
+    const savedId = storedId ?? (await dispatch(createCredential(input)));
+    setStoredId(savedId);
+    if (evidence) await saveAttachment(savedId, evidence);
     allowLeave();
     props.onSaved(savedId);
     showToast({ message: 'Credential saved' });
@@ -129,6 +146,11 @@ export function CredentialFormScreen({ credentialId, ...props }: Props): ReactEl
           redactText={redactText}
           onNext={() => form.setFocus('notes')}
         />
+        {!row && (
+          <ListGroup>
+            <PendingEvidenceRow value={evidence} onChange={setEvidence} />
+          </ListGroup>
+        )}
         <MaskedTextField
           control={form.control}
           name="notes"

@@ -23,7 +23,7 @@ import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { useToast } from '../common/toast/useToast';
 import { useDiscardGuard } from '../common/useDiscardGuard';
-import { RenewalEvidenceRow } from '../evidence/RenewalEvidenceRow';
+import { PendingEvidenceRow } from '../evidence/PendingEvidenceRow';
 import { useAppDispatch, useAppSelector } from '../hook/storeHooks';
 import { useFormAction, useToastAction } from '../hook/useAction';
 import { useIdentifierReveal } from '../hook/useIdentifierReveal';
@@ -115,7 +115,7 @@ function RenewalForm({ row, credentialId, onClose }: Props & { row: CredentialRo
           />
         )}
         <ListGroup>
-          <RenewalEvidenceRow credentialId={credentialId} value={evidence} onChange={setEvidence} />
+          <PendingEvidenceRow row={row} value={evidence} onChange={setEvidence} />
           {!areIssuerFieldsShown && (
             <ListRow
               icon={Hash}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import type { CredentialRow } from '../../domain/credential/credentialRow';
 import {
   describeFile,
   getEvidenceTitle,
@@ -12,11 +13,9 @@ import { getNextVersion, listCurrentEvidence } from '../../domain/evidence/evide
 import type { Evidence } from '../../domain/record/types';
 import { joinDetails } from '../../domain/text/joinDetails';
 import type { PendingEvidence } from '../../store/evidence/prepareEvidence';
-import { selectCredentialRow } from '../../store/selectors';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { useOverlay } from '../common/overlay/useOverlay';
-import { useAppSelector } from '../hook/storeHooks';
 import { useToastAction } from '../hook/useAction';
 import { createRedactor } from './createRedactor';
 import { FILE_SOURCE_OPTIONS, PICK_FAILED_MESSAGE } from './fileSources';
@@ -24,7 +23,8 @@ import { FileThumbnail } from './FileThumbnail';
 import { useEvidencePicker } from './useEvidencePicker';
 
 interface Props {
-  credentialId: string;
+  /** The credential being renewed; absent for a new credential. */
+  row?: CredentialRow;
   value: PendingEvidence | null;
   onChange(value: PendingEvidence | null): void;
 }
@@ -40,16 +40,17 @@ function describeNextVersion(current: Evidence | undefined): string | null {
   return current ? `becomes version ${getNextVersion(current)}` : null;
 }
 
-/** Deletes the picked temporary file when it unmounts, so it must stay mounted until the save. */
-export function RenewalEvidenceRow({ credentialId, value, onChange }: Props): ReactElement | null {
-  const row = useAppSelector((state) => selectCredentialRow(state, credentialId));
+/**
+ * Picks a file that the surrounding form saves. It deletes the temporary file when it unmounts,
+ * so it must stay mounted until the save.
+ */
+export function PendingEvidenceRow({ row, value, onChange }: Props): ReactElement {
   const { selectOption } = useOverlay();
   const runAction = useToastAction();
   const pickFile = useEvidencePicker(value?.file ?? null);
   const [isPicking, setIsPicking] = useState(false);
-  if (!row) return null;
-  const redactText = createRedactor(row);
-  const candidates = listReplaceableEvidence(row.evidence);
+  const redactText = row ? createRedactor(row) : (text: string): string => text;
+  const candidates = listReplaceableEvidence(row?.evidence ?? []);
 
   /** Resolves with null for a new group, and with undefined on cancel. */
   async function selectGroupId(): Promise<string | null | undefined> {
@@ -72,7 +73,7 @@ export function RenewalEvidenceRow({ credentialId, value, onChange }: Props): Re
   async function attachFile(): Promise<void> {
     const groupId = await selectGroupId();
     if (groupId === undefined) return;
-    const source = await selectOption({ title: 'New evidence', options: FILE_SOURCE_OPTIONS });
+    const source = await selectOption({ title: 'Add evidence', options: FILE_SOURCE_OPTIONS });
     if (source === undefined) return;
     setIsPicking(true);
     await runAction(async () => {
@@ -87,7 +88,7 @@ export function RenewalEvidenceRow({ credentialId, value, onChange }: Props): Re
     return (
       <ListRow
         icon={Camera}
-        title="Add the new evidence"
+        title={row ? 'Add the new evidence' : 'Add evidence'}
         subtitle={joinDetails('Optional', describeNextVersion(onlyCandidate) ?? 'a photo or a PDF')}
         disabled={isPicking}
         onPress={attachFile}
