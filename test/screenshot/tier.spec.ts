@@ -63,7 +63,7 @@ test('plan settings', async ({ page, openApp, capture }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByText('Lanyard Free')).toBeVisible();
   await capture('plan-over-limit');
-  await clickButton(page, 'Upgrade to Pro');
+  await clickButton(page, 'See Lanyard Pro');
   await clickButton(page, 'Subscribe');
   await expect(page.getByText('Welcome to Lanyard Pro')).toBeVisible();
   await capture('plan-pro');
@@ -79,6 +79,10 @@ test('planner', async ({ page, openApp, capture }) => {
   await clickButton(page, 'Mark done');
   await expect(page.getByText('All steps done')).toBeVisible();
   await capture('planner-all-done');
+  await clickButton(page, 'Record renewal');
+  await clickButton(page, 'Save renewal');
+  await expect(page.getByText('These steps are for your next renewal')).toBeVisible();
+  await capture('planner-renewed');
 });
 
 test('planner with long names', async ({ page, openApp, capture }) => {

@@ -61,7 +61,7 @@ export function BackupScreen({ onBack }: { onBack(): void }): ReactNode {
           title="Nothing to back up yet"
           message="Once you have added a credential, you can save everything here as one file."
         >
-          <Button variant="secondary" label="Go back" onPress={onBack} />
+          <Button label="Go back" onPress={onBack} />
         </EmptyState>
       </Screen>
     );

@@ -31,15 +31,17 @@ export function CredentialButtons({ row, onEdit, onRenew, onOpenPlanner }: Props
     return <ArchivedBanner subject={subject} onUnarchive={() => setArchived(false)} />;
   }
   if (currentPeriod === null) return <Button icon={Plus} label="Add details" onPress={onEdit} />;
+  const hasExpiry = currentPeriod.expiryDate !== null;
   return (
     <ButtonRow>
       <Button
+        variant={hasExpiry ? 'primary' : 'secondary'}
         icon={RefreshCw}
         label="Record renewal"
         onPress={onRenew}
         style={buttonRowStyles.main}
       />
-      {currentPeriod.expiryDate !== null && (
+      {hasExpiry && (
         <Button
           variant="secondary"
           icon={ListChecks}

@@ -81,22 +81,29 @@ export function CredentialCard({ row, reveal, redactText }: Props): ReactElement
         {hasIdentifier && (
           <View style={styles.group}>
             {identifier !== null && (
-              <Text tone="onCard" weight="semiBold" style={styles.identifier}>
+              <Text
+                tone="onCard"
+                weight="semiBold"
+                maxFontSizeMultiplier={1.5}
+                style={styles.identifier}
+              >
                 {reveal.isRevealed ? identifier : maskIdentifier(identifier)}
               </Text>
             )}
             <RevealButton variant="onCard" reveal={reveal} />
-            {reveal.isRevealed && identifier !== null && (
-              <IconButton
-                variant="onCard"
-                icon={Copy}
-                label="Copy number"
-                onPress={() => copyIdentifier(identifier)}
-              />
-            )}
           </View>
         )}
-        <CardCountdown period={row.currentPeriod} />
+        {/* The copy button replaces the countdown, so that revealing keeps the card's height. */}
+        {reveal.isRevealed && identifier !== null ? (
+          <IconButton
+            variant="onCard"
+            icon={Copy}
+            label="Copy number"
+            onPress={() => copyIdentifier(identifier)}
+          />
+        ) : (
+          <CardCountdown period={row.currentPeriod} />
+        )}
       </View>
       {row.currentPeriod && <CardPeriod period={row.currentPeriod} state={row.state} />}
     </View>

@@ -10,6 +10,7 @@ import { useLayout } from '../common/useLayout';
 import { useAppSelector } from '../hook/storeHooks';
 import { CredentialListRow } from './CredentialListRow';
 
+/** In points at the default font size. */
 const MIN_WIDTH_WITH_ICONS = 350;
 
 interface Props {
@@ -43,7 +44,8 @@ function countRowsBySection(rows: readonly CredentialRow[]): Record<string, numb
 export function CredentialList({ rows, header, emptyContent, ...props }: Props): ReactElement {
   const currentDate = useAppSelector(selectCurrentDate);
   const isCompact = useLayout() === 'tabletCompact';
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_ICONS;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_WITH_ICONS;
   const sectionCounts = useMemo(() => countRowsBySection(rows), [rows]);
   const listRef = useRef<FlashListRef<CredentialRow>>(null);
 

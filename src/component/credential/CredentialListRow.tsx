@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { CredentialRow } from '../../domain/credential/credentialRow';
 import { describeRowDate, describeStateDetail } from '../../domain/credential/describeRow';
@@ -11,6 +11,10 @@ import { GroupedRow } from '../common/GroupedRow';
 import { CATEGORY_ICONS } from '../common/icons';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { spacing } from '../common/theme';
+
+/** Above this, `ListRow` moves its trailing content under the title. */
+const MAX_INLINE_FONT_SCALE = 1.4;
 
 interface Props {
   row: CredentialRow;
@@ -25,6 +29,7 @@ interface Props {
 
 function UnmemoizedRow({ row, currentDate, ...props }: Props): ReactElement {
   const { credential, holder, state, isArchived } = row;
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const title = getRedactedTitle(credential, row.periods);
   const subtitle = joinDetails(
     props.isHolderShown ? holder.name : CATEGORY_LABELS[credential.category],
@@ -44,7 +49,7 @@ function UnmemoizedRow({ row, currentDate, ...props }: Props): ReactElement {
         accessibilityLabel={`${title}, ${subtitle}, ${stateLabel}, ${stateDetail}`}
         onPress={() => props.onPress(credential.id)}
         trailing={
-          <View style={styles.state}>
+          <View style={isStacked ? styles.stateLine : styles.stateColumn}>
             <Text variant="label" tone={tone}>
               {stateLabel}
             </Text>
@@ -67,4 +72,7 @@ function arePropsEqual(previous: Props, next: Props): boolean {
 
 export const CredentialListRow = memo(UnmemoizedRow, arePropsEqual);
 
-const styles = StyleSheet.create({ state: { alignItems: 'flex-end', gap: 1 } });
+const styles = StyleSheet.create({
+  stateColumn: { alignItems: 'flex-end', gap: 1 },
+  stateLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

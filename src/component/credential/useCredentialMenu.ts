@@ -23,11 +23,17 @@ interface Callbacks {
 }
 
 function describeDeletion({ periods, evidence, requirement, holder }: CredentialRow): string {
-  const contents = `${formatCount(periods.length, 'period')} and ${formatCount(evidence.length, 'evidence version')}`;
+  const contents = [
+    periods.length > 1 && formatCount(periods.length - 1, 'renewal'),
+    evidence.length > 0 && formatCount(evidence.length, 'evidence version'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  const contentsNote = contents && `This also deletes its ${contents}. `;
   const placeholderNote = requirement
-    ? ` The template of ${holder.name} requires it, so it will show as Missing.`
+    ? ` ${holder.name}’s template requires it, so it will show as Missing.`
     : '';
-  return `This deletes it with ${contents}, and cannot be undone.${placeholderNote}`;
+  return `${contentsNote}It cannot be undone.${placeholderNote}`;
 }
 
 /** Returns a function that opens the menu of less frequent actions on `row`. */

@@ -97,7 +97,9 @@ export function DashboardScreen(props: Props): ReactElement {
       <EmptyState
         icon={SearchX}
         title="Nothing matches"
-        message="Try other words or fewer filters."
+        message={
+          isSearching ? 'Try other words or fewer filters.' : 'No credential fits this filter.'
+        }
       >
         <Button variant="secondary" label="Clear filters" onPress={() => setFilter(NO_FILTER)} />
       </EmptyState>

@@ -31,8 +31,10 @@ export function StateTiles({ counts, selectedState, onSelectState }: Props): Rea
 
   function renderTile(state: CredentialState): ReactElement {
     const Icon = STATE_ICONS[state];
-    const tone = colors.tone[state];
     const isSelected = state === selectedState;
+    // A red zero would read as a problem.
+    const toneName = counts[state] > 0 || isSelected ? state : 'neutral';
+    const tone = colors.tone[toneName];
     return (
       <Pressable
         key={state}
@@ -49,7 +51,7 @@ export function StateTiles({ counts, selectedState, onSelectState }: Props): Rea
         ]}
       >
         <View style={styles.countRow}>
-          <Text variant="heading" tone={state}>
+          <Text variant="heading" tone={toneName}>
             {formatNumber(counts[state])}
           </Text>
           <Icon size={16} color={tone.text} />

@@ -23,7 +23,7 @@ function describeDeletion(row: CredentialRow, evidence: Evidence): string {
     evidence.file && 'Its file is removed from Lanyard.',
     evidence === current && previous && `Version ${previous.version} becomes the current one.`,
     isLastRequired && 'This credential needs evidence, so it becomes Missing.',
-    'This can’t be undone.',
+    'This cannot be undone.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -39,7 +39,7 @@ export function FilePreview({ file, viewerTitle, onOpenInSystemViewer }: Props):
         <IconTile icon={isImage ? ImageOff : FileText} tone="accent" size={64} />
         {isImage && (
           <Text tone="secondary" align="center">
-            This photo can’t be shown here.
+            This photo cannot be shown here.
           </Text>
         )}
         <Button

@@ -48,6 +48,16 @@ describe('the planner on Pro', () => {
     expect(screen.getByText(/2028 · 0 of 3 steps done/)).toBeOnTheScreen();
   });
 
+  it('offers Done in place of a second renewal', async () => {
+    await openPlanner({ isPro: true });
+    await press('Record renewal');
+    await press('Save renewal');
+
+    await press('Done');
+
+    expect(screen.getByRole('heading', { name: 'Renewal history' })).toBeOnTheScreen();
+  });
+
   it('masks a number in the title', async () => {
     const credential = { title: 'Master electrician ABC12345', identifier: 'ABC12345' };
 

@@ -36,7 +36,7 @@ export function PlannerScreen({ credentialId, onRenew, onBack }: Props): ReactEl
               : 'Add an expiry date to this credential to plan its renewal.'
           }
         >
-          <Button label="Back to the credential" onPress={onBack} />
+          <Button label="Go back" onPress={onBack} />
         </EmptyState>
       </Screen>
     );

@@ -25,7 +25,7 @@ export function DefaultReminderTimeRow(): ReactElement {
     <ListRow
       icon={Bell}
       title={LABEL}
-      subtitle="Unless a credential has its own"
+      subtitle="Your default"
       value={formatTime(reminderTime)}
       onPress={() => void runAction(changeTime)}
     />

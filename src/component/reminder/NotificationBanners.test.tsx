@@ -51,7 +51,7 @@ describe('the dashboard banner', () => {
     schedule.mockRestore();
     await press('Try again');
     expect(listPendingTimes(services)).toEqual(['2027-05-02 09:00']);
-    expect(screen.queryByText('Some reminders aren’t set')).toBeNull();
+    expect(screen.queryByText('Some reminders are not set')).toBeNull();
   });
 });
 

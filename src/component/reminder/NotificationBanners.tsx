@@ -30,7 +30,7 @@ const BANNER_CONTENT: Record<NotificationProblem, ComponentProps<typeof Banner>>
     tone: 'expiring',
     icon: BellOff,
     title: 'Notifications are off',
-    message: 'Your reminders are saved, but can’t reach you until you allow notifications.',
+    message: 'Your reminders are saved, but cannot reach you until you allow notifications.',
     actionLabel: 'Open settings',
   },
   channelBlocked: {
@@ -43,7 +43,7 @@ const BANNER_CONTENT: Record<NotificationProblem, ComponentProps<typeof Banner>>
   schedulingError: {
     tone: 'expired',
     icon: BellOff,
-    title: 'Some reminders aren’t set',
+    title: 'Some reminders are not set',
     message: 'This device could not schedule them. Your dates are saved.',
     actionLabel: 'Try again',
   },
@@ -52,7 +52,7 @@ const BANNER_CONTENT: Record<NotificationProblem, ComponentProps<typeof Banner>>
     icon: Moon,
     title: 'Keep reminders running',
     message:
-      'Android stops the reminders of apps you haven’t opened for a few months. Turn off “Pause app activity if unused”.',
+      'Android stops the reminders of apps you have not opened for a few months. Turn off “Pause app activity if unused”.',
     actionLabel: 'Open settings',
   },
 };

@@ -54,7 +54,7 @@ export function FreePlanCard(): ReactElement {
       </View>
       <UsageMeter label="Holders" count={holderCount} limit={FREE_HOLDER_LIMIT} />
       <UsageMeter label="Credentials" count={credentialCount} limit={FREE_CREDENTIAL_LIMIT} />
-      <Button label="Upgrade to Pro" onPress={() => openPaywall('upgrade')} />
+      <Button label="See Lanyard Pro" onPress={() => openPaywall('upgrade')} />
     </Card>
   );
 }
@@ -77,7 +77,12 @@ export function ProPlanCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   meter: { gap: spacing.xs },
-  meterLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  meterLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   proCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
   proText: { flex: 1 },
 });

@@ -33,7 +33,7 @@ describe('the plan settings', () => {
     await press(/^Restore purchases/);
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
 
-    await press('Upgrade to Pro');
+    await press('See Lanyard Pro');
     await press('Start free trial');
 
     expect(screen.queryByText('Nothing to restore')).toBeNull();
