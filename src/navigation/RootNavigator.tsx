@@ -7,7 +7,7 @@ import {
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTheme } from '../component/common/theme';
 import { PaywallContext } from '../component/hook/usePaywall';
-import { FirstUnlockGate } from '../component/lock/FirstUnlockGate';
+import { FreezeWhileLocked } from '../component/lock/FreezeWhileLocked';
 import type { PaywallReason } from '../domain/tier/paywallReason';
 import { RootStack } from './rootStack';
 import { renderBackupRoutes } from './route/backupRoutes';
@@ -40,7 +40,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <PaywallContext value={openPaywall}>
-      <FirstUnlockGate>
+      <FreezeWhileLocked>
         <NavigationContainer
           ref={navigationRef}
           onReady={() => setIsReady(true)}
@@ -63,7 +63,7 @@ export function RootNavigator(): ReactNode {
             {renderBackupRoutes()}
           </RootStack.Navigator>
         </NavigationContainer>
-      </FirstUnlockGate>
+      </FreezeWhileLocked>
     </PaywallContext>
   );
 }

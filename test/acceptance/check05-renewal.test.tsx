@@ -39,6 +39,13 @@ test('an expiry earlier than the previous one shows a warning', async () => {
   expect(screen.getByText('This ends earlier than the current period')).toBeOnTheScreen();
 });
 
+test('Undo is withdrawn when a form opens on the renewed dates', async () => {
+  await openRenewal();
+  await press('Save renewal');
+  await press('Edit credential');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('Undo in the toast removes the renewal', async () => {
   await openRenewal();
   await press('Save renewal');

@@ -18,3 +18,25 @@ test('searching 5,000 credentials mounts at most 40 rows', async ({ page }) => {
   await expect(getRows(page).first()).toHaveAccessibleName(/^Forklift operator card, .*Şahin/);
   expect(await getRows(page).count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
+
+test('a new day that begins behind the app lock mounts at most 40 rows', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: /^App lock/ }).click();
+  await page.getByText('App lock is on').waitFor();
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await page.evaluate(() => window.lanyardServices.appLifecycle.emit('background'));
+  await page.getByText('Lanyard is locked').waitFor();
+  await page.evaluate(() => {
+    const { appLifecycle, authenticator, clock } = window.lanyardServices;
+    authenticator.result = 'cancelled';
+    clock.advanceDays(1);
+    appLifecycle.emit('active');
+  });
+  await page.getByRole('button', { name: 'Unlock' }).click({ trial: true });
+  expect(await getRows(page).count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+
+  await page.evaluate(() => (window.lanyardServices.authenticator.result = 'authenticated'));
+  await page.getByRole('button', { name: 'Unlock' }).click();
+  await expect(page.getByText('Monday, January 11')).toBeVisible();
+  expect(await getRows(page).count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+});

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTransitionValue } from './animation';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { radius, spacing, useTheme } from './theme';
+import { useToastDismissalOnMount } from './toast/useToast';
 
 interface Props {
   presentation: 'page' | 'sheet' | 'dialog';
@@ -29,6 +30,7 @@ export function ModalFrame({
   dragOffset,
   children,
 }: Props): ReactElement {
+  useToastDismissalOnMount();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;

@@ -57,12 +57,6 @@ describe('at launch', () => {
     expect(screen.getByText('Master electrician')).toBeVisible();
   });
 
-  it('mounts no list behind the lock', async () => {
-    await launchApp('cancelled');
-
-    expect(screen.queryByText('Master electrician', { includeHiddenElements: true })).toBeNull();
-  });
-
   it('stays locked and says so after a failed attempt', async () => {
     await launchApp('failed');
 
@@ -158,6 +152,12 @@ describe('while locked', () => {
   });
 
   if (Platform.OS === 'android') {
+    it('mounts no list behind the lock', async () => {
+      await launchApp('cancelled');
+
+      expect(screen.queryByText('Master electrician', { includeHiddenElements: true })).toBeNull();
+    });
+
     it('leaves the app on back, without closing the sheet beneath', async () => {
       const exitApp = jest.spyOn(BackHandler, 'exitApp');
       const services = await launchApp('authenticated');

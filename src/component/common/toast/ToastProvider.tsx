@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Toast } from './Toast';
-import { ToastContext, type ToastRequest } from './useToast';
+import { HideToastContext, ToastContext, type ToastRequest } from './useToast';
 
 const SHORT_DURATION_MILLISECONDS = 4000;
 /** For a toast with an action or an error. */
@@ -16,6 +16,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     setToast((previous) => ({ ...request, id: (previous?.id ?? 0) + 1 }));
   }, []);
 
+  const hideToast = useCallback(() => setToast(null), []);
+
   useEffect(() => {
     if (toast === null) return;
     const isLong = toast.action !== undefined || toast.tone === 'error';
@@ -28,8 +30,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.id} {...toast} onHide={() => setToast(null)} />}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
+      {toast && <Toast key={toast.id} {...toast} onHide={hideToast} />}
     </ToastContext>
   );
 }

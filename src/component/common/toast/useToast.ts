@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 export interface ToastRequest {
   message: string;
@@ -10,6 +10,14 @@ export interface ToastRequest {
 type ShowToast = (request: ToastRequest) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
+
+export const HideToastContext = createContext<(() => void) | null>(null);
+
+/** For a form or dialog: an Undo that stayed above it could change the record that it shows. */
+export function useToastDismissalOnMount(): void {
+  const hideToast = useContext(HideToastContext);
+  useEffect(() => hideToast?.(), [hideToast]);
+}
 
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
