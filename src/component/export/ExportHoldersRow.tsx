@@ -32,17 +32,21 @@ export function ExportHoldersRow({ holderIds, onChange }: Props): ReactElement {
   );
   const holderCount = formatNumber(holders.length);
   const countLabel =
-    holderIds === null && holders.length > 1 ? `All ${holderCount}` : `${holderCount} selected`;
+    isEveryActiveHolder(holders.map(({ id }) => id)) && holders.length > 1
+      ? `All ${holderCount}`
+      : `${holderCount} selected`;
+
+  function isEveryActiveHolder(ids: readonly string[]): boolean {
+    const activeIds = new Set(activeHolders.map(({ id }) => id));
+    return ids.length === activeIds.size && ids.every((id) => activeIds.has(id));
+  }
 
   async function chooseHolders(): Promise<void> {
     const chosenIds = await open<string[]>((close) => (
       <ExportHolderSheet initialHolderIds={holders.map(({ id }) => id)} onClose={close} />
     ));
     if (chosenIds === undefined) return;
-    const activeIds = new Set(activeHolders.map(({ id }) => id));
-    const isEveryActiveHolder =
-      chosenIds.length === activeIds.size && chosenIds.every((id) => activeIds.has(id));
-    onChange(isEveryActiveHolder ? null : chosenIds);
+    onChange(isEveryActiveHolder(chosenIds) ? null : chosenIds);
   }
 
   return (

@@ -24,13 +24,12 @@ export function ExportResult({ result }: Props): ReactElement {
   );
   useAnnouncement(title);
   return (
-    <>
-      <EmptyState
-        icon={FORMAT_DETAILS[type].icon}
-        iconTone={missingFileCount > 0 ? 'expiring' : 'ready'}
-        title={title}
-        message={`${fileName}\n${details}`}
-      />
+    <EmptyState
+      icon={FORMAT_DETAILS[type].icon}
+      iconTone={missingFileCount > 0 ? 'expiring' : 'ready'}
+      title={title}
+      message={`${fileName}\n${details}`}
+    >
       {missingFileCount > 0 && (
         <Banner
           tone="expiring"
@@ -39,6 +38,6 @@ export function ExportResult({ result }: Props): ReactElement {
           message={`The report and “${MISSING_FILE_LIST_NAME}” in the package say which. Attach the evidence again for a complete package.`}
         />
       )}
-    </>
+    </EmptyState>
   );
 }

@@ -6,6 +6,7 @@ import { summarizeHolder } from '../../domain/holder/holderSummary';
 import { getHolderTemplateVersion } from '../../domain/record/accessors';
 import { getEntry } from '../../domain/record/shardedCollection';
 import type { Holder } from '../../domain/record/types';
+import { isOnOlderVersion } from '../../domain/template/templateVersions';
 import { formatCount } from '../../domain/text/formatCount';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { selectHolderRows, selectRecords } from '../../store/selectors';
@@ -31,8 +32,7 @@ export const HolderCard = memo(function HolderCard(props: Props): ReactElement {
   const { counts, credentialCount, archivedRequirementCount } = summarizeHolder(rows);
   const applied = getHolderTemplateVersion({ templates }, holder);
   const template = holder.templateId === null ? undefined : getEntry(templates, holder.templateId);
-  const isOutdated =
-    applied && template && !template.deleted && applied.version < template.versions.length;
+  const isOutdated = template !== undefined && isOnOlderVersion(holder, template);
   const subtitle = joinDetails(
     holder.roleLabel,
     applied && `${applied.name}, version ${applied.version}`,

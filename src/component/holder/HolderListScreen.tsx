@@ -1,13 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isHolderReady } from '../../domain/holder/holderSummary';
 import { formatCount } from '../../domain/text/formatCount';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { normalizeText } from '../../domain/text/normalizeText';
-import { selectActiveHolders, selectActiveRows, selectHolders } from '../../store/selectors';
+import {
+  selectActiveHolders,
+  selectActiveRows,
+  selectHolders,
+  selectRowsByHolder,
+} from '../../store/selectors';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
@@ -15,6 +22,7 @@ import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
 import { spacing } from '../common/theme';
 import { useAppSelector } from '../hook/storeHooks';
+import { FreeTierBanner } from './FreeTierBanner';
 import { HolderCard } from './HolderCard';
 
 const MIN_SEARCHABLE_HOLDER_COUNT = 8;
@@ -30,25 +38,50 @@ export function HolderListScreen(props: Props): ReactElement {
   const allHolders = useAppSelector(selectHolders);
   const activeCount = useAppSelector(selectActiveHolders).length;
   const credentialCount = useAppSelector(selectActiveRows).length;
+  const rowsByHolder = useAppSelector(selectRowsByHolder);
   const [typedQuery, setTypedQuery] = useState('');
   const [isArchivedSelected, setIsArchivedSelected] = useState(false);
+  const [isNotReadySelected, setIsNotReadySelected] = useState(false);
   const hasArchived = activeCount < allHolders.length;
   const isSearchable = allHolders.length >= MIN_SEARCHABLE_HOLDER_COUNT;
   const isArchived = hasArchived && isArchivedSelected;
+  const isNotReadyOnly = isSearchable && isNotReadySelected;
   const query = isSearchable ? normalizeText(typedQuery) : '';
 
   const holders = useMemo(
     () =>
       allHolders.filter(
-        ({ archived, name, roleLabel }) =>
+        ({ id, archived, name, roleLabel }) =>
           archived === isArchived &&
+          !(isNotReadyOnly && isHolderReady(rowsByHolder.get(id) ?? [])) &&
           (query === '' || normalizeText(joinDetails(name, roleLabel)).includes(query)),
       ),
-    [allHolders, isArchived, query],
+    [allHolders, rowsByHolder, isArchived, isNotReadyOnly, query],
   );
 
-  const emptyContent =
-    query === '' ? (
+  function renderEmptyState(): ReactElement {
+    if (query !== '') {
+      return (
+        <EmptyState icon={SearchX} title="Nobody matches" message="Try another name or role." />
+      );
+    }
+    if (isNotReadyOnly) {
+      return (
+        <EmptyState
+          icon={CircleCheck}
+          iconTone="ready"
+          title="No problems"
+          message="Nobody here has anything expired, missing or expiring."
+        >
+          <Button
+            variant="secondary"
+            label="Show everyone"
+            onPress={() => setIsNotReadySelected(false)}
+          />
+        </EmptyState>
+      );
+    }
+    return (
       <EmptyState
         icon={Users}
         title={hasArchived ? 'Everyone is archived' : 'No holders yet'}
@@ -56,9 +89,8 @@ export function HolderListScreen(props: Props): ReactElement {
       >
         <Button label="Add a holder" onPress={props.onAddHolder} />
       </EmptyState>
-    ) : (
-      <EmptyState icon={SearchX} title="Nobody matches" message="Try another name or role." />
     );
+  }
 
   return (
     <Screen
@@ -77,6 +109,13 @@ export function HolderListScreen(props: Props): ReactElement {
                 value={typedQuery}
                 onChangeText={setTypedQuery}
                 style={styles.searchField}
+              />
+            )}
+            {isSearchable && (
+              <Chip
+                label="Not ready"
+                isSelected={isNotReadyOnly}
+                onPress={() => setIsNotReadySelected(!isNotReadyOnly)}
               />
             )}
             {hasArchived && (
@@ -101,7 +140,8 @@ export function HolderListScreen(props: Props): ReactElement {
               />
             </View>
           )}
-          ListEmptyComponent={emptyContent}
+          ListHeaderComponent={FreeTierBanner}
+          ListEmptyComponent={renderEmptyState()}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

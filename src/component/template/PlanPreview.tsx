@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -9,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlanSummary, TitleCount } from '../../domain/template/planSummary';
 import { MAX_REQUIREMENT_COUNT } from '../../domain/template/templateSchemas';
 import { formatCount, formatNumber } from '../../domain/text/formatCount';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { Banner } from '../common/Banner';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -58,7 +60,7 @@ interface Props {
 }
 
 export function PlanPreview({ summary, isSingleHolder }: Props): ReactElement {
-  const { switchedHolderCount, categoryConflicts, retainedCount } = summary;
+  const { switchedHolderCount, otherCategoryCount, missingEvidenceCount, retainedCount } = summary;
   return (
     <>
       {switchedHolderCount > 0 && (
@@ -68,12 +70,12 @@ export function PlanPreview({ summary, isSingleHolder }: Props): ReactElement {
           message={`A holder has one template at a time. This replaces the current one for ${formatCount(switchedHolderCount, 'holder')}.`}
         />
       )}
-      {categoryConflicts.length > 0 && (
+      {missingEvidenceCount > 0 && (
         <Banner
           tone="expiring"
           icon={Info}
-          title="Same title, different category"
-          message={`${categoryConflicts.map(({ title }) => title).join(', ')}: already entered under another category, so not linked. To avoid a duplicate, make the categories match first.`}
+          title={`${formatCount(missingEvidenceCount, 'credential')} will show as Missing`}
+          message="The dates are there, but this template needs evidence and none is added yet. To track dates only, turn off “Needs evidence” in the template."
         />
       )}
       <ChangeGroup
@@ -84,11 +86,25 @@ export function PlanPreview({ summary, isSingleHolder }: Props): ReactElement {
         entries={summary.added}
         isSingleHolder={isSingleHolder}
       />
+      {summary.added.length > 0 && (
+        <ChangeGroup
+          icon={FileQuestionMark}
+          tone="neutral"
+          label="not in this template"
+          explanation="Kept unchanged. If one is a requirement under another name, use that title in the template first."
+          entries={summary.unmatched}
+          isSingleHolder={isSingleHolder}
+        />
+      )}
       <ChangeGroup
         icon={Link}
         tone="accent"
         label="linked"
-        explanation="Matched by title and category"
+        explanation={joinDetails(
+          'Matched by title',
+          otherCategoryCount > 0 &&
+            `${formatNumber(otherCategoryCount)} will take the template’s category`,
+        )}
         entries={summary.linked}
         isSingleHolder={isSingleHolder}
       />

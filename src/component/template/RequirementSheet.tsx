@@ -1,6 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import type { CommonTitle } from '../../domain/template/commonTitles';
 import {
   createRequirementFormSchema,
   toRequirementInput,
@@ -15,6 +16,7 @@ import { ListGroup } from '../common/ListGroup';
 import { useOverlay } from '../common/overlay/useOverlay';
 import { Sheet } from '../common/Sheet';
 import { SwitchRow } from '../common/SwitchRow';
+import { TitleSuggestions } from './TitleSuggestions';
 
 export type RequirementResult = RequirementInput | 'remove';
 
@@ -53,6 +55,11 @@ export function RequirementSheet({ requirement, otherTitles, onClose }: Props): 
     if (answer === 'confirm') onClose();
   }
 
+  function applySuggestion({ title, category }: CommonTitle): void {
+    setValue('title', title, { shouldDirty: true, shouldValidate: true });
+    setValue('category', category, { shouldDirty: true });
+  }
+
   const footer = (
     <ButtonRow>
       {requirement && (
@@ -84,6 +91,11 @@ export function RequirementSheet({ requirement, otherTitles, onClose }: Props): 
         placeholder="Trade license, general liability…"
         autoFocus={!requirement}
         returnKeyType="done"
+      />
+      <TitleSuggestions
+        query={watch('title')}
+        excludedTitles={otherTitles}
+        onSelect={applySuggestion}
       />
       <CategoryField
         value={watch('category')}

@@ -14,9 +14,9 @@ import { ErrorBanner } from '../common/ErrorBanner';
 import { ModalPage } from '../common/ModalPage';
 import { ProgressView } from '../common/ProgressView';
 import { useToast } from '../common/toast/useToast';
+import { HolderChecklist } from '../holder/HolderChecklist';
 import { useAppSelector } from '../hook/storeHooks';
 import { ApplyPreview } from './ApplyPreview';
-import { HolderChecklist } from './HolderChecklist';
 import { useApplyTemplate } from './useApplyTemplate';
 
 interface Props {

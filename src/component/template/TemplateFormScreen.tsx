@@ -2,17 +2,13 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import {
-  STARTING_POINT_NOTE,
-  STARTING_POINTS,
-  type StartingPointId,
-} from '../../domain/template/startingPoints';
+import { STARTING_POINT_NOTE, type StartingPointId } from '../../domain/template/startingPoints';
 import { listOtherTemplateNames } from '../../domain/template/templateChanges';
 import { createTemplateSchema, type TemplateInput } from '../../domain/template/templateSchemas';
 import { getLatestVersion } from '../../domain/template/templateVersions';
 import { selectRecords } from '../../store/selectors';
 import { createTemplate, editTemplate } from '../../store/template/templateActions';
-import { selectTemplate } from '../../store/template/templateSelectors';
+import { selectStartingPoint, selectTemplate } from '../../store/template/templateSelectors';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
@@ -26,6 +22,8 @@ import { useFormAction } from '../hook/useAction';
 import { RequirementListField } from './RequirementListField';
 
 const EMPTY_TEMPLATE: TemplateInput = { name: '', requirements: [] };
+const COMMON_TITLES_NOTE =
+  'These are the titles you track most. Remove any that this role does not need.';
 
 interface Props {
   /** The template to edit; absent for a new one. */
@@ -45,8 +43,10 @@ export function TemplateFormScreen(props: Props): ReactElement {
     templateId === undefined ? undefined : selectTemplate(state, templateId),
   );
   const latestVersion = template && getLatestVersion(template);
-  const { name, requirements } =
-    latestVersion ?? (startingPointId ? STARTING_POINTS[startingPointId] : EMPTY_TEMPLATE);
+  const startingPoint = useAppSelector(
+    (state) => startingPointId && selectStartingPoint(state, startingPointId),
+  );
+  const { name, requirements } = latestVersion ?? startingPoint ?? EMPTY_TEMPLATE;
   const { control, formState, handleSubmit } = useForm<TemplateInput>({
     resolver: joiResolver(createTemplateSchema(listOtherTemplateNames({ templates }, templateId))),
     defaultValues: { name, requirements: [...requirements] },
@@ -83,7 +83,13 @@ export function TemplateFormScreen(props: Props): ReactElement {
         </>
       }
     >
-      {startingPointId && <Banner tone="accent" icon={Info} message={STARTING_POINT_NOTE} />}
+      {startingPointId && (
+        <Banner
+          tone="accent"
+          icon={Info}
+          message={startingPointId === 'commonTitles' ? COMMON_TITLES_NOTE : STARTING_POINT_NOTE}
+        />
+      )}
       <FormTextField
         control={control}
         name="name"

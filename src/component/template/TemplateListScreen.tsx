@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STARTING_POINT_NOTE, type StartingPointId } from '../../domain/template/startingPoints';
 import { formatCount } from '../../domain/text/formatCount';
-import { selectIsPro } from '../../store/selectors';
+import { selectActiveRows, selectIsPro } from '../../store/selectors';
 import { selectTemplates } from '../../store/template/templateSelectors';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -33,6 +34,7 @@ interface Props {
 export function TemplateListScreen(props: Props): ReactElement {
   const templates = useAppSelector(selectTemplates);
   const isPro = useAppSelector(selectIsPro);
+  const hasCredentials = useAppSelector((state) => selectActiveRows(state).length > 0);
   const openPaywall = useOpenPaywall();
   const runOnPro = useProGate();
 
@@ -53,7 +55,12 @@ export function TemplateListScreen(props: Props): ReactElement {
       title="Templates"
       subtitle={formatCount(templates.length, 'template')}
       actions={
-        <IconButton icon={Plus} label="New template" variant="primary" onPress={addTemplate} />
+        <IconButton
+          icon={Plus}
+          label="New template"
+          variant="primary"
+          onPress={() => addTemplate()}
+        />
       }
     />
   );
@@ -87,6 +94,15 @@ export function TemplateListScreen(props: Props): ReactElement {
     <View style={styles.startingPoints}>
       <Section title="Starting points">
         <ListGroup>
+          {hasCredentials && (
+            <ListRow
+              title="From your credentials"
+              subtitle="The titles you track most"
+              icon={ListChecks}
+              iconTone="accent"
+              onPress={() => addTemplate('commonTitles')}
+            />
+          )}
           {STARTING_POINT_OPTIONS.map(({ value, label, description, icon }) => (
             <ListRow
               key={value}

@@ -8,12 +8,12 @@ import Zap from 'lucide-react-native/icons/zap';
 import {
   STARTING_POINT_IDS,
   STARTING_POINTS,
-  type StartingPointId,
+  type BuiltInStartingPointId,
 } from '../../domain/template/startingPoints';
 import { formatCount } from '../../domain/text/formatCount';
 import type { SelectableOption } from '../common/overlay/useOverlay';
 
-const ICONS: Record<StartingPointId, LucideIcon> = {
+const ICONS: Record<BuiltInStartingPointId, LucideIcon> = {
   nurse: Stethoscope,
   electrician: Zap,
   driver: Truck,
@@ -22,11 +22,10 @@ const ICONS: Record<StartingPointId, LucideIcon> = {
   trainer: Dumbbell,
 };
 
-export const STARTING_POINT_OPTIONS: SelectableOption<StartingPointId>[] = STARTING_POINT_IDS.map(
-  (value) => ({
+export const STARTING_POINT_OPTIONS: SelectableOption<BuiltInStartingPointId>[] =
+  STARTING_POINT_IDS.map((value) => ({
     value,
     label: STARTING_POINTS[value].name,
     description: formatCount(STARTING_POINTS[value].requirements.length, 'suggested requirement'),
     icon: ICONS[value],
-  }),
-);
+  }));

@@ -74,6 +74,35 @@ test('selects a template made from a starting point on a tablet', async () => {
   expect(screen.getByRole('heading', { name: 'Nurse' })).toBeOnTheScreen();
 });
 
+test('a template from the existing credentials omits their rare titles', async () => {
+  const credentials = [{ title: 'OSHA 30', category: 'training' as const }];
+  const holders = [
+    { name: 'Dana', credentials: [...credentials, { title: 'Crane permit' }] },
+    { name: 'Omar', credentials },
+    { name: 'Priya', credentials },
+  ];
+  const { getStoredRecords } = await renderApp({ records: buildRecords({ isPro: true, holders }) });
+  await openTab('Templates');
+  await press(/^From your credentials/);
+  await typeText('Name', 'Crew');
+  await press('Save template');
+
+  const [template] = listEntries((await getStoredRecords()).templates);
+  expect(template?.versions[0]?.requirements).toMatchObject(credentials);
+});
+
+test('a suggestion completes the title of a requirement', async () => {
+  const holders = [{ name: 'Dana', credentials: [{ title: 'Workers comp' }] }];
+  await renderApp({ records: buildRecords({ isPro: true, holders }) });
+  await openTab('Templates');
+  await press('New template');
+  await press('Add a requirement');
+  await typeText('Title', 'work');
+  await press('Workers comp');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Workers comp');
+});
+
 test('previews, then applies to the holders that the search found', async () => {
   const { getStoredRecords } = await openCrewTemplate();
   await press('Apply to holders');

@@ -4,10 +4,8 @@ import {
   type CredentialState,
   type StateDates,
 } from '../credential/credentialState';
-import { getRedactedTitle } from '../credential/identifierMasking';
 import type { Holder, Template } from '../record/types';
-import { compareKeys, normalizeText } from '../text/normalizeText';
-import { MAX_REQUIREMENT_COUNT } from '../template/templateSchemas';
+import { getTitleKey, listCommonTitles } from '../template/commonTitles';
 import { getLatestVersion, isOnOlderVersion } from '../template/templateVersions';
 
 export interface GridColumn {
@@ -55,12 +53,6 @@ export const OTHER_COLUMN: GridColumn = { key: '', title: 'Other credentials', i
 /** A cell with several credentials shows the one with the lowest rank. */
 const STATE_RANKS = { expired: 0, missing: 1, archived: 2, expiring: 3, ready: 4 };
 
-/** Groups by the redacted title, so that a column heading never shows a number. */
-function getTitleKey(row: CredentialRow): string {
-  const title = getRedactedTitle(row.credential, row.periods);
-  return title === row.credential.title ? row.titleKey : normalizeText(title);
-}
-
 function listRequirementColumns(template: Template): GridColumn[] {
   return getLatestVersion(template).requirements.map(({ requirementKey, title }) => ({
     key: requirementKey,
@@ -69,26 +61,9 @@ function listRequirementColumns(template: Template): GridColumn[] {
   }));
 }
 
-/** The most frequent titles first, and no more than a template can hold. */
 function listTitleColumns({ holders, rowsByHolder }: GridSources): GridColumn[] {
-  const groups = new Map<string, { key: string; firstRow: CredentialRow; count: number }>();
-  for (const holder of holders) {
-    for (const row of rowsByHolder.get(holder.id) ?? []) {
-      if (row.isArchived) continue;
-      const key = getTitleKey(row);
-      const group = groups.get(key);
-      if (group) group.count += 1;
-      else groups.set(key, { key, firstRow: row, count: 1 });
-    }
-  }
-  return [...groups.values()]
-    .sort((left, right) => right.count - left.count || compareKeys(left.key, right.key))
-    .slice(0, MAX_REQUIREMENT_COUNT)
-    .map(({ key, firstRow }) => ({
-      key,
-      title: getRedactedTitle(firstRow.credential, firstRow.periods),
-      isRequired: false,
-    }));
+  const rows = holders.flatMap((holder) => rowsByHolder.get(holder.id) ?? []);
+  return listCommonTitles(rows).map(({ key, title }) => ({ key, title, isRequired: false }));
 }
 
 function buildCells(

@@ -18,3 +18,9 @@ export function summarizeHolder(rows: readonly CredentialRow[]): HolderSummary {
       .length,
   };
 }
+
+/** A holder without credentials, or with an archived requirement, is not ready. */
+export function isHolderReady(rows: readonly CredentialRow[]): boolean {
+  const { counts, credentialCount, archivedRequirementCount } = summarizeHolder(rows);
+  return credentialCount > 0 && counts.ready === credentialCount && archivedRequirementCount === 0;
+}

@@ -51,14 +51,53 @@ test('links by normalized title and adds a placeholder only for the rest', () =>
   expect(getPeriods(records, findCredential(records, 'CPR').id)).toEqual([]);
 });
 
-test('reports the same title under another category, and does not link it', () => {
+test('links the same title under another category, and reports it', () => {
   const records = buildHolder([[{ title: 'CPR' }]], [{ title: 'CPR', category: 'training' }]);
 
   expect(summarizeLatestVersion(records)).toMatchObject({
-    linked: [],
-    added: [{ title: 'CPR', count: 1 }],
-    categoryConflicts: [{ title: 'CPR', count: 1 }],
+    linked: [{ title: 'CPR', count: 1 }],
+    added: [],
+    otherCategoryCount: 1,
   });
+});
+
+test('a linked credential takes the category of its requirement', () => {
+  const records = buildHolder(
+    [[{ title: 'Umbrella', category: 'insurance' }]],
+    [{ title: 'Umbrella', category: 'other' }],
+  );
+
+  expect(listLinked(applyLatestVersion(records))).toMatchObject([{ category: 'insurance' }]);
+});
+
+test('prefers the category of the requirement to a later expiry', () => {
+  const records = buildHolder(
+    [[{ title: 'Forklift', category: 'license' }]],
+    [
+      { title: 'FORKLIFT', category: 'training', expiryDate: '2030-01-01' },
+      { title: 'Forklift', category: 'license', expiryDate: '2026-01-01' },
+    ],
+  );
+
+  expect(listLinked(applyLatestVersion(records))).toMatchObject([{ title: 'Forklift' }]);
+});
+
+test('counts the linked credentials that become Missing for lack of evidence', () => {
+  const records = buildHolder(
+    [[{ title: 'Liability', evidenceRequired: true }, { title: 'CPR' }]],
+    [{ title: 'Liability' }, { title: 'CPR' }],
+  );
+
+  expect(summarizeLatestVersion(records).missingEvidenceCount).toBe(1);
+});
+
+test('reports the active credentials that no requirement matches', () => {
+  const records = buildHolder(
+    [[{ title: 'Workers’ compensation' }]],
+    [{ title: 'Workers comp' }, { title: 'Permit', archived: true }],
+  );
+
+  expect(summarizeLatestVersion(records).unmatched).toEqual([{ title: 'Workers comp', count: 1 }]);
 });
 
 test('links the credential that is valid longest', () => {

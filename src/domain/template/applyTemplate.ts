@@ -17,9 +17,10 @@ export function applyHolderPlan(draft: RecordsDraft, template: Template, plan: H
     patchCredential(draft, credential.id, { requirementKey: null });
   }
   for (const { credential, requirement } of plan.linked) {
-    patchCredential(draft, credential.id, { requirementKey: requirement.requirementKey });
+    const { requirementKey, category } = requirement;
+    patchCredential(draft, credential.id, { requirementKey, category });
   }
-  // A blank placeholder follows its requirement. What the user entered is never overwritten.
+  // A blank placeholder follows its requirement. One that the user edited does not.
   for (const { credential, requirement, isBlank } of plan.retained) {
     const { title, category } = requirement;
     if (isBlank && (credential.title !== title || credential.category !== category)) {

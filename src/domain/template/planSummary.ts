@@ -1,8 +1,13 @@
 import { getRedactedTitle } from '../credential/identifierMasking';
-import { getPeriods } from '../record/accessors';
-import type { Records, TemplateVersion } from '../record/types';
+import { getEvidence, getPeriods } from '../record/accessors';
+import type { Credential, Records, TemplateVersion } from '../record/types';
 import { formatCount } from '../text/formatCount';
-import { countPlanEntries, planTemplate, type HolderPlan } from './templatePlan';
+import {
+  countPlanEntries,
+  planTemplate,
+  type HolderPlan,
+  type RequirementMatch,
+} from './templatePlan';
 
 export interface TitleCount {
   title: string;
@@ -14,7 +19,12 @@ export interface PlanSummary {
   added: TitleCount[];
   linked: TitleCount[];
   unlinked: TitleCount[];
-  categoryConflicts: TitleCount[];
+  /** Credentials that no requirement matches, most frequent first. */
+  unmatched: TitleCount[];
+  /** The members of `linked` whose category differs from their requirement's. */
+  otherCategoryCount: number;
+  /** The members of `linked` that become Missing, because their requirement needs evidence. */
+  missingEvidenceCount: number;
   retainedCount: number;
   unlinkedBlankCount: number;
   /** Holders who leave another template. */
@@ -27,25 +37,48 @@ function countTitles(titles: readonly string[]): TitleCount[] {
   return [...counts].map(([title, count]) => ({ title, count }));
 }
 
+function countCredentialTitles(records: Records, credentials: Credential[]): TitleCount[] {
+  return countTitles(
+    credentials.map((credential) =>
+      getRedactedTitle(credential, getPeriods(records, credential.id)),
+    ),
+  ).sort((left, right) => right.count - left.count);
+}
+
+function countOtherCategories(matches: readonly RequirementMatch[]): number {
+  return matches.filter(
+    ({ credential, requirement }) => credential.category !== requirement.category,
+  ).length;
+}
+
+function lacksEvidence(records: Records, { requirement, credential }: RequirementMatch): boolean {
+  return (
+    requirement.evidenceRequired &&
+    getPeriods(records, credential.id).length > 0 &&
+    getEvidence(records, credential.id).length === 0
+  );
+}
+
 export function summarizePlans(
   records: Records,
   templateId: string,
   plans: readonly HolderPlan[],
 ): PlanSummary {
+  const linked = plans.flatMap((plan) => plan.linked);
   const unlinked = plans.flatMap((plan) => plan.unlinked);
   return {
     added: countTitles(plans.flatMap((plan) => plan.added.map(({ title }) => title))),
-    linked: countTitles(
-      plans.flatMap((plan) => plan.linked.map(({ requirement }) => requirement.title)),
+    linked: countTitles(linked.map(({ requirement }) => requirement.title)),
+    unlinked: countCredentialTitles(
+      records,
+      unlinked.map(({ credential }) => credential),
     ),
-    unlinked: countTitles(
-      unlinked.map(({ credential }) =>
-        getRedactedTitle(credential, getPeriods(records, credential.id)),
-      ),
+    unmatched: countCredentialTitles(
+      records,
+      plans.flatMap((plan) => plan.unmatched),
     ),
-    categoryConflicts: countTitles(
-      plans.flatMap((plan) => plan.categoryConflicts.map(({ title }) => title)),
-    ),
+    otherCategoryCount: countOtherCategories(linked),
+    missingEvidenceCount: linked.filter((match) => lacksEvidence(records, match)).length,
     retainedCount: countPlanEntries(plans, 'retained'),
     unlinkedBlankCount: unlinked.filter(({ isBlank }) => isBlank).length,
     switchedHolderCount: plans.filter(
@@ -65,12 +98,14 @@ export function describeTemplateChoice(
   const addedCount = (plan?.added ?? version.requirements).length;
   const linkedCount = plan?.linked.length ?? 0;
   const unlinkedCount = plan?.unlinked.length ?? 0;
+  const otherCategoryCount = countOtherCategories(plan?.linked ?? []);
   const effects = [
     addedCount > 0 && `adds ${formatCount(addedCount, 'missing credential')} to fill in`,
     linkedCount > 0 && `links ${linkedCount} already entered`,
   ].filter(Boolean);
   const sentences = [
     effects.length > 0 ? `Saving ${effects.join(' and ')}.` : 'Saving adds no credentials.',
+    otherCategoryCount > 0 && `${otherCategoryCount} will take the template’s category.`,
     unlinkedCount > 0 &&
       `${formatCount(unlinkedCount, 'credential')} will be kept, but no longer required.`,
   ];

@@ -1,4 +1,5 @@
-import type { Category } from '../record/types';
+import { CATEGORIES, type Category } from '../record/types';
+import type { CommonTitle } from './commonTitles';
 import type { RequirementInput, TemplateInput } from './templateSchemas';
 
 export const STARTING_POINT_IDS = [
@@ -9,7 +10,9 @@ export const STARTING_POINT_IDS = [
   'childcare',
   'trainer',
 ] as const;
-export type StartingPointId = (typeof STARTING_POINT_IDS)[number];
+export type BuiltInStartingPointId = (typeof STARTING_POINT_IDS)[number];
+/** `commonTitles` starts from the user's own credentials. */
+export type StartingPointId = BuiltInStartingPointId | 'commonTitles';
 
 export const STARTING_POINT_NOTE =
   'General suggestions to edit. Check what your issuer, clients and local rules require.';
@@ -23,7 +26,16 @@ function createSuggestion(
   return { requirementKey: null, title, category, evidenceRequired, validityMonths: null };
 }
 
-export const STARTING_POINTS: Record<StartingPointId, TemplateInput> = {
+/** Orders by category, and omits a title less than half as frequent as the first of `commonTitles`. */
+export function suggestRequirements(commonTitles: readonly CommonTitle[]): RequirementInput[] {
+  const minCredentialCount = (commonTitles[0]?.credentialCount ?? 0) / 2;
+  return commonTitles
+    .filter(({ credentialCount }) => credentialCount >= minCredentialCount)
+    .sort((left, right) => CATEGORIES.indexOf(left.category) - CATEGORIES.indexOf(right.category))
+    .map(({ title, category }) => createSuggestion(title, category));
+}
+
+export const STARTING_POINTS: Record<BuiltInStartingPointId, TemplateInput> = {
   nurse: {
     name: 'Nurse',
     requirements: [

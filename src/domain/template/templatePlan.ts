@@ -24,13 +24,13 @@ export interface HolderPlan {
   holder: Holder;
   /** Already linked to their requirement. */
   retained: RequirementMatch[];
-  /** Matched by title and category. */
+  /** Matched by title. Each takes the category of its requirement. */
   linked: RequirementMatch[];
   /** Each gets a placeholder. */
   added: Requirement[];
   unlinked: Omit<RequirementMatch, 'requirement'>[];
-  /** The members of `added` whose title the holder already has under another category. */
-  categoryConflicts: Requirement[];
+  /** Active, and neither linked before nor matched now. */
+  unmatched: Credential[];
 }
 
 function isBlankPlaceholder(records: Records, holder: Holder, credential: Credential): boolean {
@@ -95,13 +95,15 @@ function planHolder(
     linked: [],
     added: [],
     unlinked: [],
-    categoryConflicts: [],
+    unmatched: [],
   };
   const matchedIds = new Set<string>();
   for (const requirement of requirements) {
     const current = linkedByKey.get(requirement.requirementKey);
     const sameTitled = candidatesByTitle.get(normalizeTitle(requirement.title)) ?? [];
-    const candidates = sameTitled.filter(({ category }) => category === requirement.category);
+    // An import guesses categories, so the category only decides among credentials with one title.
+    const sameCategory = sameTitled.filter(({ category }) => category === requirement.category);
+    const candidates = sameCategory.length > 0 ? sameCategory : sameTitled;
     // An archived credential keeps its link only while no active one matches.
     const credential =
       current && !current.archived ? current : (findLongestValid(records, candidates) ?? current);
@@ -115,12 +117,15 @@ function planHolder(
       matchedIds.add(credential.id);
     } else {
       plan.added.push(requirement);
-      if (sameTitled.length > 0) plan.categoryConflicts.push(requirement);
     }
   }
   for (const credential of credentials) {
-    if (credential.requirementKey === null || matchedIds.has(credential.id)) continue;
-    plan.unlinked.push({ credential, isBlank: isBlankPlaceholder(records, holder, credential) });
+    if (matchedIds.has(credential.id)) continue;
+    if (credential.requirementKey !== null) {
+      plan.unlinked.push({ credential, isBlank: isBlankPlaceholder(records, holder, credential) });
+    } else if (!credential.archived) {
+      plan.unmatched.push(credential);
+    }
   }
   return plan;
 }

@@ -1,8 +1,20 @@
 import { getEntry, listEntries } from '../../domain/record/shardedCollection';
 import type { Holder, Template } from '../../domain/record/types';
+import { listCommonTitles } from '../../domain/template/commonTitles';
+import {
+  STARTING_POINTS,
+  suggestRequirements,
+  type StartingPointId,
+} from '../../domain/template/startingPoints';
+import type { TemplateInput } from '../../domain/template/templateSchemas';
 import { getLatestVersion } from '../../domain/template/templateVersions';
 import { compareKeys, normalizeText } from '../../domain/text/normalizeText';
-import { createAppSelector, selectActiveHolders, selectRecords } from '../selectors';
+import {
+  createAppSelector,
+  selectActiveHolders,
+  selectRankedRows,
+  selectRecords,
+} from '../selectors';
 import type { RootState } from '../types';
 
 /** Deleted templates included, ordered by name. */
@@ -35,6 +47,17 @@ export const selectHoldersByTemplate = createAppSelector([selectActiveHolders], 
   }
   return groups;
 });
+
+export const selectCommonTitles = createAppSelector([selectRankedRows], listCommonTitles);
+
+const selectCommonTitleTemplate = createAppSelector(
+  [selectCommonTitles],
+  (commonTitles): TemplateInput => ({ name: '', requirements: suggestRequirements(commonTitles) }),
+);
+
+export function selectStartingPoint(state: RootState, id: StartingPointId): TemplateInput {
+  return id === 'commonTitles' ? selectCommonTitleTemplate(state) : STARTING_POINTS[id];
+}
 
 const NO_HOLDERS: readonly Holder[] = [];
 
