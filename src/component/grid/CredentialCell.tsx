@@ -39,13 +39,13 @@ export function CredentialCell({ row, column, dates, metrics, onPress }: Props):
       ]}
     >
       <View style={[styles.pill, isProblem && { backgroundColor: colors.tone[tone].background }]}>
-        <View style={metrics.isCompact ? styles.stackedState : styles.state}>
+        <View style={metrics.isStacked ? styles.stackedState : styles.state}>
           {Icon && <Icon size={16} color={colors.tone[tone].text} />}
           <Text
             tone={isProblem ? tone : 'secondary'}
             weight={isProblem ? 'semiBold' : 'medium'}
             numberOfLines={2}
-            style={metrics.isCompact ? styles.compactText : styles.text}
+            style={metrics.isStacked ? styles.stackedText : styles.text}
           >
             {cell ? getCellText(cell, dates) : emptyText}
           </Text>
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   },
   state: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   stackedState: { alignItems: 'center', gap: 2, paddingVertical: spacing.xs },
-  compactText: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
+  stackedText: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
   text: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
 });

@@ -10,6 +10,8 @@ import { getGridMetrics } from './gridMetrics';
 import { GridTableRow, type GridCallbacks } from './GridTableRow';
 
 const BORDER_WIDTH = 1;
+/** A row holds up to 32 cells, so the default draw distance renders many that nobody sees. */
+const DRAW_DISTANCE_ROW_COUNT = 2;
 
 interface Props extends GridCallbacks {
   columns: readonly GridColumn[];
@@ -24,8 +26,8 @@ interface Props extends GridCallbacks {
 export function GridTable({ rows, ...rowProps }: Props): ReactElement {
   const { columns } = rowProps;
   const { colors } = useTheme();
-  const { fontScale, width, height } = useWindowDimensions();
-  const [availableSize, setAvailableSize] = useState({ width: width - 2 * spacing.lg, height });
+  const { fontScale, width } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(width - 2 * spacing.lg);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const handleScroll = useMemo(
     () =>
@@ -35,13 +37,10 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
     [scrollOffset],
   );
   const metrics = useMemo(
-    () => getGridMetrics(availableSize.width - 2 * BORDER_WIDTH, columns.length, fontScale),
-    [availableSize.width, columns.length, fontScale],
+    () => getGridMetrics(availableWidth - 2 * BORDER_WIDTH, columns.length, fontScale),
+    [availableWidth, columns.length, fontScale],
   );
-  const tableHeight = Math.min(
-    availableSize.height - 2 * BORDER_WIDTH,
-    metrics.headerHeight + rows.length * metrics.rowHeight,
-  );
+  const cardHeight = metrics.headerHeight + rows.length * metrics.rowHeight + 2 * BORDER_WIDTH;
 
   const header = (
     <View style={[styles.header, { height: metrics.headerHeight, borderColor: colors.border }]}>
@@ -57,7 +56,7 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
             tone="secondary"
             align="center"
             numberOfLines={3}
-            style={[styles.headingText, metrics.isCompact && styles.compactHeadingText]}
+            style={[styles.headingText, metrics.isStacked && styles.stackedHeadingText]}
           >
             {title}
           </Text>
@@ -71,10 +70,15 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
       style={styles.container}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden tab reports an empty layout, which would discard the scroll position.
-        if (layout.width > 0) setAvailableSize(layout);
+        if (layout.width > 0) setAvailableWidth(layout.width);
       }}
     >
-      <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <View
+        style={[
+          styles.card,
+          { height: cardHeight, backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
         <Animated.ScrollView
           horizontal
           directionalLockEnabled
@@ -83,7 +87,7 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
           scrollEventThrottle={1}
           onScroll={handleScroll}
         >
-          <View style={{ width: metrics.contentWidth, height: tableHeight }}>
+          <View style={{ width: metrics.contentWidth }}>
             {header}
             <FlashList
               data={rows}
@@ -96,6 +100,7 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
                   {...rowProps}
                 />
               )}
+              drawDistance={DRAW_DISTANCE_ROW_COUNT * metrics.rowHeight}
               nestedScrollEnabled
               maintainVisibleContentPosition={{ disabled: true }}
               showsVerticalScrollIndicator={false}
@@ -109,10 +114,15 @@ export function GridTable({ rows, ...rowProps }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, marginBottom: spacing.md },
-  card: { borderWidth: BORDER_WIDTH, borderRadius: radius.card, overflow: 'hidden' },
+  card: {
+    maxHeight: '100%',
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   header: { flexDirection: 'row', borderBottomWidth: 1 },
   holderHeading: { paddingLeft: spacing.md },
   heading: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   headingText: { lineHeight: 16 },
-  compactHeadingText: { fontSize: 12 },
+  stackedHeadingText: { fontSize: 12 },
 });

@@ -1,7 +1,10 @@
 const MIN_REGULAR_TABLE_WIDTH = 660;
-const REGULAR_WIDTHS = { name: 216, minColumn: 128 };
+const REGULAR_NAME_WIDTH = 204;
+const COMPACT_NAME_WIDTH = 112;
+const MAX_NAME_WIDTH = 400;
+const MIN_INLINE_COLUMN_WIDTH = 128;
 /** Leaves part of a third column visible on a phone, which shows that the table scrolls. */
-const COMPACT_WIDTHS = { name: 112, minColumn: 98 };
+const MIN_COLUMN_WIDTH = 98;
 const MAX_COLUMN_WIDTH = 240;
 const MAX_NAME_WIDTH_FRACTION = 0.45;
 const END_PADDING = 6;
@@ -15,8 +18,10 @@ export interface GridMetrics {
   contentWidth: number;
   headerHeight: number;
   rowHeight: number;
-  /** Omits the avatars, and puts each cell's icon above its text. */
+  /** Omits the avatars. */
   isCompact: boolean;
+  /** Puts each cell's icon above its text. */
+  isStacked: boolean;
   isScrollable: boolean;
 }
 
@@ -28,12 +33,17 @@ export function getGridMetrics(
 ): GridMetrics {
   const scale = Math.max(fontScale, 1);
   const isCompact = tableWidth < MIN_REGULAR_TABLE_WIDTH;
-  const widths = isCompact ? COMPACT_WIDTHS : REGULAR_WIDTHS;
-  const nameWidth = Math.min(widths.name * scale, tableWidth * MAX_NAME_WIDTH_FRACTION);
+  const minNameWidth = (isCompact ? COMPACT_NAME_WIDTH : REGULAR_NAME_WIDTH) * scale;
+  const spareWidth = tableWidth - END_PADDING - columnCount * MAX_COLUMN_WIDTH * scale;
+  const nameWidth = Math.min(
+    Math.max(minNameWidth, spareWidth),
+    MAX_NAME_WIDTH * scale,
+    tableWidth * MAX_NAME_WIDTH_FRACTION,
+  );
   const sharedWidth = (tableWidth - nameWidth - END_PADDING) / columnCount;
-  const isScrollable = sharedWidth < widths.minColumn * scale;
+  const isScrollable = sharedWidth < MIN_COLUMN_WIDTH * scale;
   const columnWidth = isScrollable
-    ? widths.minColumn * scale
+    ? MIN_COLUMN_WIDTH * scale
     : Math.min(sharedWidth, MAX_COLUMN_WIDTH * scale);
   return {
     nameWidth,
@@ -42,6 +52,7 @@ export function getGridMetrics(
     headerHeight: Math.round(HEADER_HEIGHT * scale),
     rowHeight: Math.round(ROW_HEIGHT * scale),
     isCompact,
+    isStacked: columnWidth < MIN_INLINE_COLUMN_WIDTH * scale,
     isScrollable,
   };
 }
