@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { chooseFile, clickButton } from '../browser/support/importActions';
 import { createCsv, createXlsx } from '../support/spreadsheetFiles';
 import { expect, test } from './support/fixtures';
 
@@ -20,16 +20,6 @@ const SECOND_LINES = [
   'Lena Fischer,General liability,,Feb 30 2027',
   ',Working at height,,2027-08-20',
 ];
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function chooseFile(page: Page, buttonName: string, name: string, bytes: Uint8Array) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(bytes) });
-}
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp();

@@ -28,7 +28,7 @@ export const COLUMN_ROLE_LABELS: Record<ColumnRole, string> = {
   lastName: 'Last name',
   roleLabel: 'Role',
   category: 'Category',
-  validityMonths: 'Months valid',
+  validityMonths: 'Valid for',
   state: 'Status',
   notes: 'Notes',
 };

@@ -1,7 +1,8 @@
 import { getDateParts } from '../../domain/date/calendarDate';
 import { assignColumnRole } from '../../domain/import/assignColumnRole';
 import { getColumnName } from '../../domain/import/describeColumns';
-import { MONTH_NAMES, parseDateText } from '../../domain/import/parseDateText';
+import { MONTH_NAMES } from '../../domain/import/monthNames';
+import { parseDateText } from '../../domain/import/parseDateText';
 import type {
   Column,
   ColumnRole,

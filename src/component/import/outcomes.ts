@@ -2,9 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
+import History from 'lucide-react-native/icons/history';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { MAX_HISTORY_LENGTH } from '../../domain/import/limits';
 import type { Outcome } from '../../domain/import/planImport';
 import { formatCount, formatNumber } from '../../domain/text/formatCount';
 import type { Tone } from '../common/theme';
@@ -49,6 +51,13 @@ export const SKIP_DISPLAYS: readonly OutcomeDisplay[] = [
     tone: 'expiring',
     formatTitle: (count) => `${formatNumber(count)} with an earlier expiry`,
     explanation: 'The file has an earlier expiry date or none, so Lanyard keeps the one it has.',
+  },
+  {
+    outcome: 'overLimit',
+    icon: History,
+    tone: 'expiring',
+    formatTitle: (count) => `${formatCount(count, 'older row')} left out`,
+    explanation: `Only the latest ${MAX_HISTORY_LENGTH} dates of one credential are imported. If these are separate credentials, give each its own title or number.`,
   },
   {
     outcome: 'archived',

@@ -4,7 +4,6 @@ import { cleanLine, getCell, NO_COLUMN, quoteText } from './cellText';
 import { createColumnReader } from './createColumnReader';
 import type { DateReader } from './DateReader';
 import { MAX_VALIDITY_MONTHS } from './limits';
-
 import { parseStateText, type StateHint } from './parseStateText';
 import type { TextReading } from './readText';
 import type { CredentialLayout, SheetLayout } from './resolveLayout';
@@ -36,11 +35,19 @@ function createPeriodOfMonths(issueDate: CalendarDate, monthCount: number): Peri
     : createPeriod(issueDate, expiryDate);
 }
 
-function readValidityCell(issueDate: CalendarDate, text: string): PeriodReading {
-  const monthCount = Number(/^(\d+)( ?months?)?$/i.exec(text)?.[1]);
+function readValidityCell(
+  issueDate: CalendarDate,
+  text: string,
+  isInYears: boolean,
+): PeriodReading {
+  const [, count, unit] = /^(\d+) ?(months?|years?|yrs?)?$/.exec(text.toLowerCase()) ?? [];
+  const monthCount = Number(count) * ((unit?.startsWith('y') ?? isInYears) ? 12 : 1);
   return monthCount >= 1 && monthCount <= MAX_VALIDITY_MONTHS
     ? createPeriodOfMonths(issueDate, monthCount)
-    : { kind: 'error', message: `${quoteText(text)} is not a number of months` };
+    : {
+        kind: 'error',
+        message: `${quoteText(text)} is not a number of ${isInYears ? 'years' : 'months'}`,
+      };
 }
 
 /** Turns the date, validity and state cells of a credential into its period. */
@@ -48,6 +55,7 @@ export class PeriodReader {
   private readonly dateReader: DateReader;
   private readonly choices: ImportChoices;
   private readonly isGrid: boolean;
+  private readonly isValidityInYears: boolean;
   private readonly stateIndex: number;
   private readonly validityIndex: number;
 
@@ -55,10 +63,15 @@ export class PeriodReader {
   private readonly completedTitles = new Map<string, string>();
   private emptyExpiryCount = 0;
 
-  constructor(dateReader: DateReader, { roles, isGrid }: SheetLayout, choices: ImportChoices) {
+  constructor(
+    dateReader: DateReader,
+    { roles, isGrid, isValidityInYears }: SheetLayout,
+    choices: ImportChoices,
+  ) {
     this.dateReader = dateReader;
     this.choices = choices;
     this.isGrid = isGrid;
+    this.isValidityInYears = isValidityInYears;
     this.stateIndex = roles.indexOf('state');
     this.validityIndex = roles.indexOf('validityMonths');
   }
@@ -79,10 +92,7 @@ export class PeriodReader {
 
     return (cells, title) => {
       const stateHint = readState(cells);
-      if (stateHint === 'withdrawn') {
-        const state = quoteText(cleanLine(getCell(cells, this.stateIndex)));
-        return { kind: 'error', message: `It is marked ${state}, so its dates don’t count` };
-      }
+      if (stateHint === 'withdrawn') return this.createStateError(cells);
       const expiry = readExpiry(cells);
       const issue = readIssue(cells);
       if (expiry.kind === 'error') return expiry;
@@ -90,11 +100,14 @@ export class PeriodReader {
       if (expiry.kind === 'pending' || issue.kind === 'pending') return PENDING;
 
       const issueDate = issue.kind === 'date' ? issue.date : null;
+      if (stateHint === 'unfinished' && issueDate === null && expiry.kind !== 'empty') {
+        return this.createStateError(cells);
+      }
       if (expiry.kind === 'date') return createPeriod(issueDate, expiry.date);
       if (expiry.kind === 'noExpiry') return createPeriod(issueDate, 'noExpiry');
       const validityText = readValidity(cells);
       if (issueDate !== null && validityText !== '')
-        return readValidityCell(issueDate, validityText);
+        return readValidityCell(issueDate, validityText, this.isValidityInYears);
       if (!isCompletion) return createPeriod(issueDate, this.explainEmptyExpiry(stateHint));
       return issueDate === null
         ? createPeriod(null, 'unknown')
@@ -114,8 +127,14 @@ export class PeriodReader {
     return questions;
   }
 
+  private createStateError(cells: Cells): PeriodReading {
+    const state = quoteText(cleanLine(getCell(cells, this.stateIndex)));
+    return { kind: 'error', message: `It is marked ${state}, so its dates don’t count` };
+  }
+
   private explainEmptyExpiry(stateHint: StateHint): EmptyExpiryMeaning {
-    if (!this.isGrid && (stateHint === 'noExpiry' || stateHint === 'unknown')) return stateHint;
+    if (!this.isGrid && stateHint !== 'none')
+      return stateHint === 'noExpiry' ? 'noExpiry' : 'unknown';
     this.emptyExpiryCount += 1;
     // An unanswered question blocks the import. Until then the preview shows the row as Missing.
     return this.choices.emptyExpiryMeaning ?? 'unknown';

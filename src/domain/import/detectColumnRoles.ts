@@ -1,7 +1,15 @@
 import { normalizeText } from '../text/normalizeText';
 import { isNoValueText } from './cellText';
-import { getHeaderSubject, matchHeader, normalizeHeader, type HeaderRole } from './headerRules';
+import {
+  getHeaderSubject,
+  getSubjectKey,
+  isAssignmentHeader,
+  matchHeader,
+  normalizeHeader,
+  type HeaderRole,
+} from './headerRules';
 import { inferCategory, isCategoryName } from './inferCategory';
+import { isDateText } from './parseDateText';
 import { isStateText } from './parseStateText';
 import type { Column, ColumnRole, ImportChoices } from './types';
 
@@ -22,6 +30,9 @@ const SINGLE_COLUMN_ROLES = [
   'state',
   'notes',
 ] as const;
+/** These never hold dates, so with dates their header is a credential: `Driver`, `Refresher (12 months)`. */
+const UNDATED_ROLES: readonly (HeaderRole | null)[] = ['holder', 'roleLabel', 'validityMonths'];
+const MIN_GRID_EXPIRY_COUNT = 3;
 
 function isMostly(column: Column, predicate: (sample: string) => boolean): boolean {
   return column.samples.filter(predicate).length > column.samples.length / 2;
@@ -36,6 +47,7 @@ function isRowCounter({ header, samples }: Column): boolean {
 function refineRole(column: Column, role: HeaderRole | null): HeaderRole | null {
   if (role === 'jurisdiction' && isMostly(column, isStateText)) return 'state';
   if (role === 'identifier' && isRowCounter(column)) return 'ignored';
+  if (UNDATED_ROLES.includes(role) && isMostly(column, isDateText)) return null;
   if (role !== 'title') return role;
   // A column headed `License` can hold its title, its number or its expiry date.
   if (
@@ -55,6 +67,16 @@ function toCandidate(column: Column): Candidate {
   // A column without values, or one whose role came from its cells, yields to any other.
   const isFallback = column.samples.length === 0 || role !== match?.role;
   return { ...column, role, subject, rank: (match?.rank ?? 0) + (isFallback ? 100 : 0) };
+}
+
+/** In a learning platform's report, `Due date` is the deadline to complete a course. */
+function ignoreDeadlines(candidates: Candidate[]): Candidate[] {
+  if (!candidates.some(({ header }) => isAssignmentHeader(header))) return candidates;
+  return candidates.map((column) =>
+    /^(date )?due( date| on| by)?$/.test(normalizeHeader(column.header))
+      ? { ...column, role: 'ignored' }
+      : column,
+  );
 }
 
 /** The best candidate first. */
@@ -95,8 +117,12 @@ function listCredentialColumns(candidates: readonly Candidate[]): Candidate[] {
 
 function isGridLayout(credentialColumns: readonly Candidate[], titleColumn?: Candidate): boolean {
   if (!titleColumn) return credentialColumns.length > 0;
-  // Beside several columns of expiry dates, `Title` and `Type` describe the person.
-  const isGenericTitle = /^(title|type|class)$/.test(normalizeHeader(titleColumn.header));
+  const expiryCount = credentialColumns.filter(({ role }) => role === 'expiryDate').length;
+  if (expiryCount >= MIN_GRID_EXPIRY_COUNT) return true;
+  // Beside several columns of expiry dates, these headers describe the person.
+  const isGenericTitle = /^(title|type|class|credentials)$/.test(
+    normalizeHeader(titleColumn.header),
+  );
   return isGenericTitle && credentialColumns.filter(({ role }) => role !== 'issueDate').length > 1;
 }
 
@@ -114,12 +140,40 @@ function isNameTitle(name: Candidate, candidates: Candidate[], choices: ImportCh
   );
 }
 
+/** True when `part` repeats words of the full name in `column`, as a column for sorting does. */
+function containsNamePart(column: Column, part: Column): boolean {
+  const words = normalizeText(column.samples[0] ?? '').split(/[ ,]+/);
+  return (
+    words.length > 1 &&
+    normalizeText(part.samples[0] ?? '')
+      .split(' ')
+      .every((word) => words.includes(word))
+  );
+}
+
+/** Returns the column of the holder's name, or the columns of its two parts. */
+function findHolderColumns(candidates: readonly Candidate[]): {
+  holder?: Candidate;
+  firstName?: Candidate;
+  lastName?: Candidate;
+} {
+  const [best] = listByRole(candidates, 'holder', 'name', 'firstName', 'lastName');
+  const [firstName] = listByRole(candidates, 'firstName');
+  const [lastName] = listByRole(candidates, 'lastName');
+  const part = firstName ?? lastName;
+  if (!best || !part || best.role === 'holder') return { holder: best };
+  if (firstName && lastName) return { firstName, lastName };
+  if (best.role !== 'name' || containsNamePart(best, part)) return { holder: best };
+  // Beside `Surname`, `Name` is the first name, and beside `First name` it is the last.
+  return { firstName: firstName ?? best, lastName: lastName ?? best };
+}
+
 /** Returns one role per column, from the headers and a sample of the cells. */
 export function detectColumnRoles(
   columns: readonly Column[],
   choices: ImportChoices,
 ): ColumnRole[] {
-  const candidates = columns.map(toCandidate);
+  const candidates = ignoreDeadlines(columns.map(toCandidate));
   const roles = columns.map((): ColumnRole => 'ignored');
   const listUnassigned = (...headerRoles: HeaderRole[]): Candidate[] =>
     listByRole(candidates, ...headerRoles).filter(({ index }) => roles[index] === 'ignored');
@@ -132,9 +186,10 @@ export function detectColumnRoles(
   if (isGridLayout(credentialColumns, titleColumn)) {
     credentialColumns.forEach((column) => assignRole(column, 'credential'));
     // `CPR issued` and `CPR number` belong to `CPR expiry`.
-    const subjects = new Set(credentialColumns.map(({ subject }) => subject));
+    const subjects = new Set(credentialColumns.map(({ header }) => getSubjectKey(header)));
     for (const column of candidates) {
-      if (roles[column.index] !== 'ignored' || !subjects.has(column.subject)) continue;
+      if (roles[column.index] !== 'ignored' || !subjects.has(getSubjectKey(column.header)))
+        continue;
       if (column.role === 'issueDate') assignRole(column, 'issueDate');
       else if (/\b(number|no)$/.test(normalizeHeader(column.header)))
         assignRole(column, 'identifier');
@@ -156,10 +211,11 @@ export function detectColumnRoles(
     }
   }
 
-  const [holderColumn] = listUnassigned('holder', 'name', 'firstName', 'lastName');
-  const [lastNameColumn] = listUnassigned('lastName');
-  const hasNameParts = lastNameColumn !== undefined && holderColumn?.role !== 'holder';
-  assignRole(holderColumn, hasNameParts ? 'firstName' : 'holder');
-  if (hasNameParts) assignRole(lastNameColumn, 'lastName');
+  const { holder, firstName, lastName } = findHolderColumns(
+    candidates.filter(({ index }) => roles[index] === 'ignored'),
+  );
+  assignRole(holder, 'holder');
+  assignRole(firstName, 'firstName');
+  assignRole(lastName, 'lastName');
   return roles;
 }

@@ -9,7 +9,8 @@ export interface RowGroup {
   /** Earliest expiry first. */
   rows: ImportRow[];
   latestRow: ImportRow;
-
+  /** True when the file has another group of the same holder and title. */
+  hasSibling: boolean;
   /** The stored credential that the rows match. */
   target: StoredCredential | null;
   /** Credentials of the same title that the user can choose to renew instead of adding one. */
@@ -29,12 +30,18 @@ export async function groupRows(
   reportProgress: ReportProgress,
 ): Promise<RowGroup[]> {
   const groups: RowGroup[] = [];
-  /** The first group of each holder and title, until a second row moves it to `groupsByDetails`. */
-  const soleGroups = new Map<string, RowGroup | null>();
+  /** The first group of each holder and title. A second row adds it to `groupsByDetails`. */
+  const firstGroups = new Map<string, RowGroup>();
   const groupsByDetails = new Map<string, RowGroup>();
 
-  function addGroup(row: ImportRow): RowGroup {
-    const group = { rows: [row], latestRow: row, target: null, alternatives: NO_ALTERNATIVES };
+  function addGroup(row: ImportRow, hasSibling = false): RowGroup {
+    const group = {
+      rows: [row],
+      latestRow: row,
+      hasSibling,
+      target: null,
+      alternatives: NO_ALTERNATIVES,
+    };
     groups.push(group);
     return group;
   }
@@ -45,20 +52,23 @@ export async function groupRows(
       return;
     }
     const titleKey = `${row.holderKey}\n${row.titleKey}`;
-    const soleGroup = soleGroups.get(titleKey);
+    const firstGroup = firstGroups.get(titleKey);
     // Normalizing a number is slow, and only a holder's repeated title needs it.
-    if (soleGroup === undefined) {
-      soleGroups.set(titleKey, addGroup(row));
+    if (!firstGroup) {
+      firstGroups.set(titleKey, addGroup(row));
       return;
     }
-    if (soleGroup !== null) {
-      groupsByDetails.set(`${titleKey}\n${getDetailsKey(soleGroup.latestRow)}`, soleGroup);
-      soleGroups.set(titleKey, null);
+    if (firstGroup.rows.length === 1 && !firstGroup.hasSibling) {
+      groupsByDetails.set(`${titleKey}\n${getDetailsKey(firstGroup.latestRow)}`, firstGroup);
     }
     const key = `${titleKey}\n${getDetailsKey(row)}`;
     const group = groupsByDetails.get(key);
-    if (group) group.rows.push(row);
-    else groupsByDetails.set(key, addGroup(row));
+    if (group) {
+      group.rows.push(row);
+    } else {
+      firstGroup.hasSibling = true;
+      groupsByDetails.set(key, addGroup(row, true));
+    }
   });
 
   groups.forEach((group) => {

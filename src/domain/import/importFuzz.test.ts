@@ -107,16 +107,17 @@ test('a damaged workbook gives a preview or a named error', async () => {
 test('importing the same file again changes nothing', async () => {
   const line = fc
     .tuple(
-      fc.constantFrom('Dana', 'Dana', 'Omar'),
-      fc.constantFrom('CPR', 'License'),
-      fc.constantFrom('', '', 'A-11111', 'B-22222', '••••1111'),
+      fc.constantFrom('Dana', 'Dana', 'Dana', 'Omar'),
+      fc.constantFrom('CPR', 'CPR', 'License'),
+      fc.constantFrom('', '', 'A-11111', 'B-22222', '••••1111', '••••2222'),
       fc.constantFrom('', 'Never', '2026-03-15', '2027-03-15', '2028-03-15'),
       fc.constantFrom('', '', 'Texas', 'Ohio'),
+      fc.constantFrom('', '', 'A note'),
     )
     .map((cells) => cells.join(','));
   const file = fc
     .array(line, { maxLength: 6 })
-    .map((lines) => ['Name,Title,Number,Expiry,Issuer', ...lines]);
+    .map((lines) => ['Name,Title,Number,Expiry,Issuer,Notes', ...lines]);
   await fc.assert(
     fc.asyncProperty(file, file, async (earlierLines, lines) => {
       const stored = applyPlan((await previewCsv(earlierLines)).plan, EMPTY_RECORDS);

@@ -9,6 +9,8 @@ export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 200;
 /** Reading stops at this row, which leaves room for an empty row after each filled one. */
 export const MAX_ROW_NUMBER = 2 * (MAX_ROW_COUNT + 1);
+/** A credential's periods are one stored entry, so a file must not add them without bound. */
+export const MAX_HISTORY_LENGTH = 50;
 export const MAX_VALIDITY_MONTHS = 600;
 
 export function createRowLimitError(): UserFacingError {

@@ -55,12 +55,15 @@ test.each([
   ['2018', 'yearOnly'],
   ['Oct-26', 'incomplete'],
   ['3/15', 'incomplete'],
-  ['9999-12-31', 'outOfRange'],
+  ['2101-01-01', 'outOfRange'],
   ['1949-12-31', 'outOfRange'],
 ])('rejects %p as %s', (text, problem) => {
   expect(parseDateText(text)).toEqual({ kind: 'invalid', problem });
 });
 
-test.each(['Never', 'No expiry', 'DOES NOT EXPIRE'])('reads %p as no expiry', (text) => {
-  expect(parseDateText(text)).toEqual({ kind: 'noExpiry' });
-});
+test.each(['Never', 'No expiry', 'DOES NOT EXPIRE', 'unbefristet', '9999-12-31', '12/31/9999'])(
+  'reads %p as no expiry',
+  (text) => {
+    expect(parseDateText(text)).toEqual({ kind: 'noExpiry' });
+  },
+);

@@ -8,6 +8,7 @@ import {
 } from '../date/calendarDate';
 import type { CalendarDate } from '../date/types';
 import { cleanLine } from './cellText';
+import { parseMonthName } from './monthNames';
 
 export type DateProblem = 'notDate' | 'outOfRange' | 'yearOnly' | 'incomplete';
 
@@ -27,21 +28,18 @@ const MAX_YEAR = getDateParts(MAX_DATE).year;
 const TWO_DIGIT_YEAR_PIVOT = 69;
 /** The spreadsheet serial number of 1970-01-01. */
 const EPOCH_SERIAL = 25_569;
+/** HR systems write 9999-12-31 for a date that never comes. */
+const NO_EXPIRY_YEAR = 9999;
 const MAX_TEXT_LENGTH = 100;
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
-export const MONTH_NAMES =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
-
 const NUMERIC_DATE = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})$/;
 const NO_EXPIRY =
-  /^(never( expires)?|no exp(iry|iration)( date)?|(does not|doesn['’]t) expire|non[- ]?expiring|lifetime|permanent|indefinite)$/;
+  /^(never( expires)?|no exp(iry|iration)( date)?|(does not|doesn['’]t) expire|non[- ]?expiring|lifetime|permanent|indefinite|unbefristet|illimitée?|permanente|indefinid[oa]|sin caducidad)$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_OF_DAY =
   /(t|,? (at )?)\d{1,2}:\d{2}(:\d{2}([.,]\d+)?)? ?([ap]\.?m\.?)? ?([a-z]{1,4})? ?([+-]\d{2}:?(\d{2})?)?( \(.*\))?$/;
-const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)\b( of\b)?/;
+const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)\b( of\b)?/;
 const SERIAL = /^(\d{5})([.,]\d+)?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
 const PART_SEPARATORS = /[\s,./'’\-‐-―年月日]+/;
@@ -74,6 +72,7 @@ function createDate(year: number, month: number, day: number): CalendarDate | nu
 function parseExactDate(year: number, month: number, day: number): ParsedDate {
   const date = createDate(year, month, day);
   if (date !== null) return { kind: 'exact', date };
+  if (year === NO_EXPIRY_YEAR) return { kind: 'noExpiry' };
   return createInvalid(isYearOutOfRange(year) ? 'outOfRange' : 'notDate');
 }
 
@@ -110,8 +109,8 @@ function parseParts(parts: readonly string[]): ParsedDate {
   if (first === undefined || words.length > 1 || parts.length > 3) return createInvalid('notDate');
 
   if (word !== undefined) {
-    const month = MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(word)) + 1;
-    if (month === 0 || word.length < 3) return createInvalid('notDate');
+    const month = parseMonthName(word);
+    if (month === null) return createInvalid('notDate');
     if (second === undefined) return parseMonth(first, month);
     return first.length === 4
       ? parseExactDate(Number(first), month, Number(second))
@@ -142,6 +141,7 @@ export function parseDateText(cell: string): ParsedDate {
     .replace(WEEKDAY, '')
     .replace(TIME_OF_DAY, '')
     .replace(ORDINAL_SUFFIX, '$1')
+    .replace(/ de /g, ' ')
     .replace(/^(\d+)([a-z]+)(\d+)$/, '$1 $2 $3');
   if (dateText.startsWith('-')) return createInvalid('notDate');
   return parseParts(dateText.split(PART_SEPARATORS).filter((part) => part !== ''));

@@ -2,18 +2,26 @@ import { cleanLine } from './cellText';
 
 /**
  * What a state or status cell says that the dates do not: `noExpiry` and `unknown` explain an
- * empty expiry, and `withdrawn` means that the credential does not count whatever its dates.
+ * empty expiry, `unfinished` means that a date beside it is only a deadline, and `withdrawn` means
+ * that the credential does not count whatever its dates.
  */
-export type StateHint = 'noExpiry' | 'unknown' | 'withdrawn' | 'none';
+export type StateHint = 'noExpiry' | 'unknown' | 'unfinished' | 'withdrawn' | 'none';
 
 const HINT_PATTERNS: readonly (readonly [StateHint, RegExp])[] = [
   // Lanyard exports a credential that does not expire as Ready, with no expiry date.
   ['noExpiry', /^ready$/i],
   [
     'unknown',
-    /^(missing|expired|expiring( soon)?|overdue|lapsed|pending|required|booked|allocated|in progress|not (started|yet due))$/i,
+    /^(missing|expired|expiring( soon)?|overdue|lapsed|pending|required|booked|allocated|not yet due)$/i,
   ],
-  ['withdrawn', /^(revoked|suspended|cancell?ed|surrendered|withdrawn|denied|failed|void)$/i],
+  [
+    'unfinished',
+    /^(in progress|incomplete|enrolled|assigned|not (started|attempted|completed?))$/i,
+  ],
+  [
+    'withdrawn',
+    /^(revoked|suspended|cancell?ed|surrendered|withdrawn|denied|failed|void|inactive|terminated)\b/i,
+  ],
 ];
 
 export function parseStateText(cell: string): StateHint {
@@ -22,5 +30,5 @@ export function parseStateText(cell: string): StateHint {
 }
 
 export function isStateText(cell: string): boolean {
-  return parseStateText(cell) !== 'none' || /^((in)?active|valid|current|ok)$/i.test(cell);
+  return parseStateText(cell) !== 'none' || /^(active|valid|current|ok)$/i.test(cell);
 }

@@ -138,7 +138,19 @@ test('makes the rows of one credential its history, whatever their order', async
 test('imports only the latest 50 rows of one credential’s history', async () => {
   const lines = Array.from({ length: 60 }, (_, index) => `Dana Ruiz,CPR,,${1970 + index}-03-15`);
   const { plan } = await importLines(buildHolderRecords(), lines);
-  expect(plan.outcomeCounts).toMatchObject({ earlier: 10, new: 1, renewed: 49 });
+  expect(plan.outcomeCounts).toMatchObject({ overLimit: 10, new: 1, renewed: 49 });
+});
+
+test('does not count duplicate rows toward the history limit', async () => {
+  const lines = Array.from({ length: 50 }, (_, index) => `Dana Ruiz,CPR,,${1970 + index}-03-15`);
+  const { records } = await importLines(buildHolderRecords(), [...lines, ...lines]);
+  expect(listExpiryDates(records, 'CPR')).toHaveLength(50);
+});
+
+test('lists a row that is behind every credential that it fits', async () => {
+  const stored = buildHolderRecords(LICENSE, { ...LICENSE, identifier: 'NM-99999' });
+  const { outcomes } = await importLines(stored, ['Dana Ruiz,License,,2025-03-15']);
+  expect(outcomes).toEqual(['earlier']);
 });
 
 test('takes the details of a duplicate row when it fills a placeholder', async () => {

@@ -3,6 +3,7 @@ import type { Records } from '../record/types';
 import type { ReportProgress } from '../task/mapChunks';
 import { assignTargets } from './assignTargets';
 import { groupRows, type RowGroup } from './groupRows';
+import { MAX_HISTORY_LENGTH } from './limits';
 import { forEachInChunks, scaleProgress } from './progress';
 import {
   getRowExpiryKey,
@@ -14,7 +15,8 @@ import {
 import type { ImportRow } from './types';
 
 /** The first three change the records. */
-export type Outcome = 'new' | 'renewed' | 'filled' | 'unchanged' | 'earlier' | 'archived';
+export type Outcome =
+  'new' | 'renewed' | 'filled' | 'unchanged' | 'earlier' | 'overLimit' | 'archived';
 
 export interface PlannedRow {
   row: ImportRow;
@@ -38,14 +40,16 @@ export interface ImportRequest {
   renewalTargets?: ReadonlyMap<number, string>;
 }
 
-/** A credential's periods are one stored entry, so a file must not add them without bound. */
-const MAX_HISTORY_ROW_COUNT = 50;
-
-function hasNewDetails(row: ImportRow, { credential }: StoredCredential): boolean {
+function hasNewDetails(
+  { latestRow: row, hasSibling }: RowGroup,
+  { credential }: StoredCredential,
+): boolean {
+  // Without a number, the note could belong to another credential of the same title.
+  const isNoteCertain = row.identifier !== null || !hasSibling;
   return (
     (row.identifier !== null && credential.identifier === null) ||
     (row.issuer !== null && credential.issuer === null) ||
-    (row.notes !== null && credential.notes === null)
+    (isNoteCertain && row.notes !== null && credential.notes === null)
   );
 }
 
@@ -57,14 +61,22 @@ function compareExpiry(rowExpiryKey: string, expiryKey: string | null): Outcome 
   return rowExpiryKey > expiryKey ? 'renewed' : 'earlier';
 }
 
+/** Returns the earliest expiry that is within the history limit. `rows` are earliest first. */
+function findOldestExpiryKey(rows: readonly ImportRow[]): string {
+  if (rows.length <= MAX_HISTORY_LENGTH) return PLACEHOLDER_EXPIRY_KEY;
+  const expiryKeys = [...new Set(rows.map(getRowExpiryKey))];
+  return expiryKeys[expiryKeys.length - MAX_HISTORY_LENGTH] ?? PLACEHOLDER_EXPIRY_KEY;
+}
+
 /** Returns one outcome per row, and advances the target's expiry as the rows would. */
-function listOutcomes({ rows, latestRow, target }: RowGroup): Outcome[] {
-  const oldestRow = rows[Math.max(0, rows.length - MAX_HISTORY_ROW_COUNT)] ?? latestRow;
+function listOutcomes(group: RowGroup): Outcome[] {
+  const { rows, latestRow, target } = group;
+  const oldestExpiryKey = findOldestExpiryKey(rows);
   let expiryKey = target ? target.expiryKey : null;
   const outcomes = rows.map((row): Outcome => {
     const rowExpiryKey = getRowExpiryKey(row);
-    if (row !== oldestRow && rowExpiryKey < getRowExpiryKey(oldestRow)) return 'earlier';
-    if (row === latestRow && rowExpiryKey === expiryKey && target && hasNewDetails(row, target)) {
+    if (rowExpiryKey < oldestExpiryKey) return 'overLimit';
+    if (row === latestRow && rowExpiryKey === expiryKey && target && hasNewDetails(group, target)) {
       return 'filled';
     }
     const outcome = compareExpiry(rowExpiryKey, expiryKey);
@@ -94,7 +106,15 @@ export async function planImport(
   await assignTargets(groups, stored, renewalTargets, scaleProgress(reportProgress, 0.5, 0.75));
 
   const plannedRows: PlannedRow[] = [];
-  const outcomeCounts = { new: 0, renewed: 0, filled: 0, unchanged: 0, earlier: 0, archived: 0 };
+  const outcomeCounts = {
+    new: 0,
+    renewed: 0,
+    filled: 0,
+    unchanged: 0,
+    earlier: 0,
+    overLimit: 0,
+    archived: 0,
+  };
   const newHolderKeys = new Set<string>();
   await forEachInChunks(groups, scaleProgress(reportProgress, 0.75, 1), (group) => {
     const { holderKey } = group.latestRow;

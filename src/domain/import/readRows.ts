@@ -1,23 +1,16 @@
 import type { Category } from '../record/types';
 import type { ReportProgress } from '../task/mapChunks';
 import { cacheByText } from '../text/cacheByText';
-import {
-  cleanLine,
-  getCell,
-  hasContent,
-  isFilledCell,
-  isFilledRow,
-  NO_COLUMN,
-  quoteText,
-} from './cellText';
+import { cleanLine, getCell, hasContent, NO_COLUMN } from './cellText';
 import { createColumnReader, type ColumnReader } from './createColumnReader';
+import { createRowChecker, hasCredential } from './createRowChecker';
 import { createDateReader } from './DateReader';
 import { inferCategory, isCategoryName } from './inferCategory';
 import { MAX_COLUMN_COUNT } from './limits';
 import { PeriodReader } from './PeriodReader';
 import { forEachInChunks, scaleProgress } from './progress';
 import { readIdentifier, readText, type TextReading } from './readText';
-import type { CredentialLayout, SheetLayout } from './resolveLayout';
+import type { SheetLayout } from './resolveLayout';
 import type { Cells, ImportChoices, ImportRow, Question, RowError } from './types';
 
 export interface SheetReading {
@@ -34,8 +27,6 @@ export interface SheetReading {
 
 /** The fraction of the work that is done when the date order is known. */
 const DATE_ORDER_FRACTION = 0.25;
-const EXTRA_CELLS_MESSAGE =
-  'It has more cells than the header. Put quotation marks around text that contains the separator';
 
 function readTitleCell(cell: string): TextReading & { category: Category } {
   return { ...readText(cell, 'title'), category: inferCategory(cell) };
@@ -44,14 +35,6 @@ function readTitleCell(cell: string): TextReading & { category: Category } {
 function readCategoryCell(cell: string): Category | null {
   const category = inferCategory(cell);
   return category !== 'other' || isCategoryName(cell) ? category : null;
-}
-
-function hasCredential(cells: Cells, layout: CredentialLayout): boolean {
-  return (
-    isFilledCell(getCell(cells, layout.expiryDateIndex)) ||
-    isFilledCell(getCell(cells, layout.issueDateIndex)) ||
-    isFilledCell(getCell(cells, layout.identifierIndex))
-  );
 }
 
 /** Reads each row below the header into credentials, or into an error that names the cause. */
@@ -68,7 +51,6 @@ export async function readRows(
   const lastNameIndex = roles.indexOf('lastName');
   const titleIndex = roles.indexOf('title');
   const hasNameParts = firstNameIndex !== NO_COLUMN || lastNameIndex !== NO_COLUMN;
-  const hasHolderColumn = holderIndex !== NO_COLUMN || hasNameParts;
   const headerRow = sheetRows[headerRowIndex];
 
   const readName = cacheByText((cell) => readText(cell, 'name'));
@@ -81,6 +63,7 @@ export async function readRows(
   const readIssuer = createTextReader('issuer');
   const readNotes = createTextReader('notes');
   const readCategory = createColumnReader(roles.indexOf('category'), readCategoryCell);
+  const checkRow = createRowChecker(layout, headerRow);
   const hasCachedContent = cacheByText(hasContent);
   const dateIndexes = credentials.flatMap((item) => [item.expiryDateIndex, item.issueDateIndex]);
   const dateReader = await createDateReader(
@@ -152,21 +135,6 @@ export async function readRows(
     return null;
   }
 
-  function findRowProblem(cells: Cells, holder: TextReading): string | null {
-    if (
-      headerRow &&
-      cells.length > headerRow.length &&
-      isFilledRow(cells.slice(headerRow.length))
-    ) {
-      return EXTRA_CELLS_MESSAGE;
-    }
-    if (holder.text === '' && hasHolderColumn) return 'The holder’s name is empty';
-    if (isGrid && !credentials.some((credential) => hasCredential(cells, credential))) {
-      return `${quoteText(holder.text)} has no dates`;
-    }
-    return holder.errorMessage;
-  }
-
   /** A printed report repeats its header on each page. */
   function isRepeatedHeader(cells: Cells): boolean {
     if (!headerRow || cells[0] !== headerRow[0]) return false;
@@ -180,7 +148,7 @@ export async function readRows(
     const holder = readHolder(cells);
     const rowNumber = rowIndex + 1;
     filledRowCount += 1;
-    const problem = findRowProblem(cells, holder);
+    const problem = checkRow(cells, rowNumber, holder);
     if (problem !== null) {
       errors.push({ rowNumber, message: problem });
       return;

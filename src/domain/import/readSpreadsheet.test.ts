@@ -65,6 +65,28 @@ describe('XLSX', () => {
     ]);
   });
 
+  test('keeps the zeros that a number format adds', async () => {
+    expect(await readRows(createXlsx({ Crew: [[{ padded: 123 }]] }))).toEqual([['00123']]);
+  });
+
+  test('repeats a merged cell in each of its rows', async () => {
+    const rows = [
+      ['Dana', 'CPR'],
+      [null, 'Forklift'],
+      [null, 'Hoist'],
+    ];
+    expect(await readRows(createXlsx({ Crew: rows }, { mergedRange: 'A1:A2' }))).toEqual([
+      ['Dana', 'CPR'],
+      ['Dana', 'Forklift'],
+      ['', 'Hoist'],
+    ]);
+  });
+
+  test('keeps text intact across the chunks of a large sheet', async () => {
+    const rows = Array.from({ length: 5000 }, (_, index) => [`王芳 & ليلى ${index}`.repeat(3)]);
+    expect(await readRows(createXlsx({ Crew: rows }))).toEqual(rows);
+  });
+
   test('lists only the sheets that have content', async () => {
     const worksheets = await readWorksheets(createXlsx({ Empty: [], Crew: ROWS, Old: ROWS }));
     expect(worksheets.map(({ name }) => name)).toEqual(['Crew', 'Old']);

@@ -1,7 +1,7 @@
 import { normalizeText } from '../text/normalizeText';
 import { NO_COLUMN } from './cellText';
 import { getColumnName } from './describeColumns';
-import { getHeaderSubject, matchHeader } from './headerRules';
+import { getHeaderSubject, getSubjectKey, matchHeader, normalizeHeader } from './headerRules';
 import type { Column, ColumnRole, DateMeaning, ImportChoices, Question } from './types';
 
 /** Where one credential's values are in each row. An index is `NO_COLUMN` when there is none. */
@@ -17,11 +17,18 @@ export interface SheetLayout {
   /** True for one row per holder, with a column per credential. */
   isGrid: boolean;
   roles: readonly ColumnRole[];
+  hasHolderColumn: boolean;
   credentials: readonly CredentialLayout[];
+  /** The column that tells two people of one name apart. It is not imported. */
+  employeeIdIndex: number;
+  /** The unit of a validity cell that gives only a number. */
+  isValidityInYears: boolean;
   /** True while an unanswered question leaves it open what the columns mean. */
   isIncomplete: boolean;
   questions: readonly Question[];
 }
+
+const EMPLOYEE_ID_HEADER = /^(employee|staff|worker|personnel|payroll) (number|no|id)$/;
 
 type Resolution = Pick<SheetLayout, 'credentials' | 'isIncomplete' | 'questions'>;
 
@@ -37,10 +44,16 @@ function resolveGrid(
   choices: ImportChoices,
 ): Resolution {
   const subjects = columns.map(({ header }) => normalizeText(getHeaderSubject(header)));
+  const subjectKeys = columns.map(({ header }) => getSubjectKey(header));
   const dateColumns = columns.filter(({ index }) => roles[index] === 'credential');
   const credentials = dateColumns.map((column) => {
+    // `Forklift license` and `Forklift training` share a key, so only their subjects separate them.
+    const isKeyShared = dateColumns.some(
+      ({ index }) => index !== column.index && subjectKeys[index] === subjectKeys[column.index],
+    );
+    const keys = isKeyShared ? subjects : subjectKeys;
     const findCompanionIndex = (role: ColumnRole): number =>
-      subjects.findIndex((text, index) => roles[index] === role && text === subjects[column.index]);
+      keys.findIndex((key, index) => roles[index] === role && key === keys[column.index]);
     const isCompletion = (getStatedDateMeaning(column) ?? choices.dateMeaning) === 'completion';
     return {
       fixedTitle: getHeaderSubject(column.header) || getColumnName(column),
@@ -106,11 +119,20 @@ export function resolveLayout(
   const isGrid = roles.includes('credential');
   const resolution = (isGrid ? resolveGrid : resolveList)(columns, roles, choices);
   const hasHolderColumn = roles.some((role) => ['holder', 'firstName', 'lastName'].includes(role));
-  if (hasHolderColumn) return { ...resolution, isGrid, roles };
-  return {
+  const headers = columns.map(({ header }) => normalizeHeader(header));
+  const layout = {
     ...resolution,
     isGrid,
     roles,
+    hasHolderColumn,
+    employeeIdIndex: hasHolderColumn
+      ? headers.findIndex((header) => EMPLOYEE_ID_HEADER.test(header))
+      : NO_COLUMN,
+    isValidityInYears: /\b(year|yr)s?$/.test(headers[roles.indexOf('validityMonths')] ?? ''),
+  };
+  if (hasHolderColumn) return layout;
+  return {
+    ...layout,
     isIncomplete: resolution.isIncomplete || choices.holderName === undefined,
     questions: [{ kind: 'holderName' }, ...resolution.questions],
   };
