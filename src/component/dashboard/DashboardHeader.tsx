@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { CredentialRow } from '../../domain/credential/credentialRow';
 import { formatDate, formatNearDate } from '../../domain/date/formatDate';
 import { formatCount } from '../../domain/text/formatCount';
@@ -10,6 +11,9 @@ import { selectActiveHolders, selectActiveRows, selectCurrentDate } from '../../
 import { IconButton } from '../common/IconButton';
 import { TabHeader } from '../common/TabHeader';
 import { useAppSelector } from '../hook/storeHooks';
+
+/** In points at the default font size. */
+const MIN_WIDTH_FOR_LONG_DATE = 380;
 
 interface Props {
   onSearch(): void;
@@ -27,6 +31,8 @@ export function DashboardHeader({ onSearch, onAddCredential }: Props): ReactElem
   const { ready: readyCount } = useAppSelector(selectStateCounts);
   const currentDate = useAppSelector(selectCurrentDate);
   const holderCount = useAppSelector(selectActiveHolders).length;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_DATE;
   const nextExpiryDate = rows.length === readyCount ? rows[0]?.currentPeriod?.expiryDate : null;
   return (
     <TabHeader
@@ -34,7 +40,7 @@ export function DashboardHeader({ onSearch, onAddCredential }: Props): ReactElem
       subtitle={joinDetails(
         nextExpiryDate
           ? `Next expiry ${formatNearDate(nextExpiryDate, currentDate)}`
-          : formatDate(currentDate, 'longWeekdayMonthDay'),
+          : formatDate(currentDate, isNarrow ? 'weekdayMonthDay' : 'longWeekdayMonthDay'),
         holderCount > 1 && formatCount(holderCount, 'holder'),
       )}
       actions={
