@@ -129,7 +129,7 @@ export function PreviewStep({
         </Text>
       )}
       <Button
-        label={getConfirmLabel(preview)}
+        label={previewProgress === null ? getConfirmLabel(preview) : 'Checking…'}
         isLoading={isOutdated}
         disabled={!canImport}
         onPress={() => runAction(() => importRows(preview))}

@@ -57,7 +57,7 @@ export const SKIP_DISPLAYS: readonly OutcomeDisplay[] = [
     icon: History,
     tone: 'expiring',
     formatTitle: (count) => `${formatCount(count, 'older row')} left out`,
-    explanation: `Only the latest ${MAX_HISTORY_LENGTH} dates of one credential are imported. If these are separate credentials, give each its own title or number.`,
+    explanation: `Only the latest ${MAX_HISTORY_LENGTH} dates of one credential are imported.`,
   },
   {
     outcome: 'archived',

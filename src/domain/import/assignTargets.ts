@@ -32,7 +32,7 @@ export async function assignTargets(
   let openGroups = orderByDetail(groups);
   let credentials = storedCredentials;
   for (const [index, rule] of rules.entries()) {
-    if (credentials.length === 0 || openGroups.length === 0) return;
+    if (credentials.length === 0) return;
     const findTarget = rule(credentials, claimed);
     const reportRuleProgress = scaleProgress(
       reportProgress,
@@ -44,6 +44,7 @@ export async function assignTargets(
       if (group.target) claimed.add(group.target);
     });
     openGroups = openGroups.filter(({ target }) => target === null);
+    if (openGroups.length === 0) return;
     const openHolderKeys = new Set(openGroups.map(({ latestRow }) => latestRow.holderKey));
     credentials = credentials.filter(({ holderKey }) => openHolderKeys.has(holderKey));
   }

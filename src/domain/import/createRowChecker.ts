@@ -5,7 +5,6 @@ import type { Cells } from './types';
 
 const EXTRA_CELLS_MESSAGE =
   'It has more cells than the header. Put quotation marks around text that contains the separator';
-const TOTAL_LABEL = /^(grand |sub ?)?totals?:?$/;
 
 /** Returns the error message of a row that is unusable as a whole, or null. */
 type RowChecker = (cells: Cells, rowNumber: number, holder: TextReading) => string | null;
@@ -42,8 +41,7 @@ export function createRowChecker(layout: SheetLayout, headerRow: Cells | undefin
       return EXTRA_CELLS_MESSAGE;
     }
     if (holder.text === '' && hasHolderColumn) return 'The holder’s name is empty';
-    const needsDates = isGrid || (holder.key.includes('total') && TOTAL_LABEL.test(holder.key));
-    if (needsDates && !credentials.some((credential) => hasCredential(cells, credential))) {
+    if (isGrid && !credentials.some((credential) => hasCredential(cells, credential))) {
       return `${quoteText(holder.text)} has no dates`;
     }
     if (holder.errorMessage !== null || employeeIdIndex === NO_COLUMN) return holder.errorMessage;

@@ -1,25 +1,13 @@
 interface NumberFormat {
-  id: number;
   /** Absent for a built-in format. */
   template?: string;
 }
 
-/** `mmm-yy`, which a spreadsheet app gives a cell where a month was typed without a day. */
-const MONTH_FORMAT_ID = 17;
-const MONTH_TEMPLATE = /^(\[.*\])?[my]+[^a-z]+[my]+(;@)?$/i;
 /** Zeros with literal text around them, such as `00000`, `000\-0000` or `"RN"000000`. */
 const PADDING_TEMPLATE = /^(?:[0 -]|\\.|"[^"]*")+$/;
 const TEMPLATE_TOKEN = /\\.|"[^"]*"|./g;
 /** A spreadsheet keeps 15 digits of a number and replaces the others with zeros. */
 const MIN_ROUNDED_NUMBER = 1e15;
-
-function formatDate(date: Date, format?: NumberFormat): string {
-  // The library returns the cell's date and time in UTC. `toJSON` is null for an invalid date.
-  const text = date.toJSON()?.split('T')[0] ?? '#NUM!';
-  const isMonthFormat =
-    format?.id === MONTH_FORMAT_ID || MONTH_TEMPLATE.test(format?.template ?? '');
-  return isMonthFormat ? text.replace(/-01$/, '') : text;
-}
 
 function padDigits(digits: string, template: string): string {
   const tokens = template.match(TEMPLATE_TOKEN) ?? [];
@@ -43,5 +31,7 @@ function formatNumber(value: number, template = ''): string {
 /** Returns a cell's text. A date is ISO, and a number keeps the zeros that its format shows. */
 export function formatXlsxValue(value: unknown, format?: NumberFormat): string {
   if (typeof value === 'number') return formatNumber(value, format?.template);
-  return value instanceof Date ? formatDate(value, format) : String(value);
+  if (!(value instanceof Date)) return String(value);
+  // The library returns the cell's date and time in UTC. `toJSON` is null for an invalid date.
+  return value.toJSON()?.split('T')[0] ?? '#NUM!';
 }

@@ -100,7 +100,8 @@ const matchTitleAndExpiry: MatchingRule = (credentials, claimed) => {
     const masks = row.maskedIdentifier === null ? ['', ANY_NUMBER] : [row.maskedIdentifier, ''];
     const entries = masks.flatMap((mask) => listCandidates(index, `${key}\n${mask}`).reverse());
     const sameIssuer = entries.filter(({ issuerKey }) => issuerKey === row.issuerKey);
-    const candidates = row.issuer === null ? sameIssuer.concat(entries) : sameIssuer;
+    const candidates =
+      row.issuer === null && !row.isPlaceholder ? sameIssuer.concat(entries) : sameIssuer;
     // Rows that differ only by a masked number, which is never stored, can share a credential.
     return candidates.find((stored) => !claimed.has(stored)) ?? candidates[0] ?? null;
   };
@@ -130,6 +131,12 @@ function selectByTitle(group: RowGroup, candidates: StoredCredential[]): StoredC
   );
 }
 
+/** True when `stored` has a later expiry than the row, or the row gives no more than a title. */
+function isBehind({ latestRow: row }: RowGroup, stored: StoredCredential): boolean {
+  const isBlank = row.isPlaceholder && row.identifier === null && row.issuer === null;
+  return isBlank || stored.expiryKey > getRowExpiryKey(row);
+}
+
 /** Placeholders go last, which keeps them among the candidates of a long list. */
 function indexUnclaimedByTitle(
   credentials: readonly StoredCredential[],
@@ -153,13 +160,13 @@ function createTitleRule(renewalTargets: ReadonlyMap<number, string> | undefined
       const entries = index.get(key);
       if (!entries) return null;
       const candidates = listCandidates(index, key).filter((item) => !claimed.has(item));
-      const expiryKey = getRowExpiryKey(row);
       const match = selectByTitle(group, candidates);
-      if (match && match.expiryKey > expiryKey) return null;
+      if (match && isBehind(group, match)) return null;
       if (match) {
         entries.splice(entries.lastIndexOf(match), 1);
         return match;
       }
+      const expiryKey = getRowExpiryKey(row);
       group.alternatives = candidates.filter(
         (item) => !item.isArchived && item.expiryKey < expiryKey,
       );
@@ -178,7 +185,7 @@ const matchLaterExpiry: MatchingRule = (credentials, claimed) => {
   return (group) => {
     const row = group.latestRow;
     const match = selectByTitle(group, listCandidates(index, `${row.holderKey}\n${row.titleKey}`));
-    if (!match || match.expiryKey <= getRowExpiryKey(row)) return null;
+    if (!match || !isBehind(group, match)) return null;
     group.alternatives = [];
     return match;
   };

@@ -7,6 +7,7 @@ import { createRowChecker, hasCredential } from './createRowChecker';
 import { createDateReader } from './DateReader';
 import { inferCategory, isCategoryName } from './inferCategory';
 import { MAX_COLUMN_COUNT } from './limits';
+import { isDateText } from './parseDateText';
 import { PeriodReader } from './PeriodReader';
 import { forEachInChunks, scaleProgress } from './progress';
 import { readIdentifier, readText, type TextReading } from './readText';
@@ -27,6 +28,7 @@ export interface SheetReading {
 
 /** The fraction of the work that is done when the date order is known. */
 const DATE_ORDER_FRACTION = 0.25;
+const TOTAL_LABELS = new Set(['total', 'total:', 'totals', 'subtotal', 'grand total']);
 
 function readTitleCell(cell: string): TextReading & { category: Category } {
   return { ...readText(cell, 'title'), category: inferCategory(cell) };
@@ -141,11 +143,17 @@ export async function readRows(
     return cells.every((cell, index) => cleanLine(cell) === cleanLine(getCell(headerRow, index)));
   }
 
+  /** A holder can be named Total too, but then the row has a date. */
+  function isTotalRow(cells: Cells, holder: TextReading): boolean {
+    return TOTAL_LABELS.has(holder.key) && !cells.some(isDateText);
+  }
+
   function addRow(cells: Cells, rowIndex: number): void {
     if (rowIndex <= headerRowIndex || !cells.some(hasCachedContent) || isRepeatedHeader(cells)) {
       return;
     }
     const holder = readHolder(cells);
+    if (isTotalRow(cells, holder)) return;
     const rowNumber = rowIndex + 1;
     filledRowCount += 1;
     const problem = checkRow(cells, rowNumber, holder);
