@@ -7,7 +7,7 @@ import { Badge } from '../common/Badge';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
-import { spacing, useTheme } from '../common/theme';
+import { spacing } from '../common/theme';
 import { FORMAT_DETAILS } from './formatDetails';
 
 interface Props {
@@ -15,7 +15,6 @@ interface Props {
 }
 
 export function LockedExportFormats({ onSelect }: Props): ReactElement {
-  const { colors } = useTheme();
   return (
     <>
       <View style={styles.introduction}>
@@ -33,7 +32,6 @@ export function LockedExportFormats({ onSelect }: Props): ReactElement {
             iconTone="accent"
             title={EXPORT_FORMATS[type].label}
             subtitle={FORMAT_DETAILS[type].description}
-            trailing={<Lock size={16} color={colors.textSecondary} />}
             onPress={() => onSelect(type)}
           />
         ))}

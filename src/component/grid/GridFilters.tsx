@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { addDays } from '../../domain/date/calendarDate';
 import { formatNearDate } from '../../domain/date/formatDate';
 import type { CalendarDate } from '../../domain/date/types';
@@ -11,7 +11,6 @@ import { formatCount } from '../../domain/text/formatCount';
 import { joinDetails } from '../../domain/text/joinDetails';
 import type { GridScope } from '../../store/grid/gridSelectors';
 import { Chip } from '../common/Chip';
-import { ChipRow } from '../common/ChipRow';
 import { useOverlay } from '../common/overlay/useOverlay';
 import { Text } from '../common/Text';
 import { spacing } from '../common/theme';
@@ -81,7 +80,12 @@ export function GridFilters({ scopes, scope, dates, ...props }: Props): ReactEle
 
   return (
     <>
-      <ChipRow>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
         <Chip
           label={getScopeName(scope)}
           accessibilityLabel={`Template, ${getScopeName(scope)}`}
@@ -101,7 +105,7 @@ export function GridFilters({ scopes, scope, dates, ...props }: Props): ReactEle
           isSelected={props.isProblemsOnly}
           onPress={() => props.onChangeProblemsOnly(!props.isProblemsOnly)}
         />
-      </ChipRow>
+      </ScrollView>
       {isForecast && (
         <Text variant="caption" weight="medium" tone="accent" style={styles.forecastNote}>
           Forecast for {dateText}, if nothing is renewed or added.
@@ -111,4 +115,9 @@ export function GridFilters({ scopes, scope, dates, ...props }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ forecastNote: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  // One line leaves the height to the table. It scrolls under the screen's gutters.
+  chipScroller: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  forecastNote: { paddingHorizontal: spacing.xs },
+});

@@ -69,7 +69,7 @@ export function HolderFormScreen({ holderId, onSaved, onClose }: Props): ReactEl
         control={control}
         name="name"
         label="Name"
-        placeholder="You, a team member or a company"
+        placeholder="You, a worker or a company"
         autoFocus={!holder}
         autoCapitalize="words"
         autoCorrect={false}
@@ -82,7 +82,7 @@ export function HolderFormScreen({ holderId, onSaved, onClose }: Props): ReactEl
         name="roleLabel"
         label="Role"
         isOptional
-        placeholder="Nurse, electrician, subcontractor…"
+        placeholder="Nurse, electrician…"
         returnKeyType="done"
       />
       <TemplateField

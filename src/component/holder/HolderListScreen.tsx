@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isHolderReady } from '../../domain/holder/holderSummary';
 import { formatCount } from '../../domain/text/formatCount';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -26,6 +26,7 @@ import { FreeTierBanner } from './FreeTierBanner';
 import { HolderCard } from './HolderCard';
 
 const MIN_SEARCHABLE_HOLDER_COUNT = 8;
+const MIN_SEARCH_FIELD_WIDTH = 170;
 
 interface Props {
   selectedHolderId?: string;
@@ -35,6 +36,7 @@ interface Props {
 }
 
 export function HolderListScreen(props: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const allHolders = useAppSelector(selectHolders);
   const activeCount = useAppSelector(selectActiveHolders).length;
   const credentialCount = useAppSelector(selectActiveRows).length;
@@ -108,7 +110,7 @@ export function HolderListScreen(props: Props): ReactElement {
                 placeholder="Search holders"
                 value={typedQuery}
                 onChangeText={setTypedQuery}
-                style={styles.searchField}
+                style={[styles.searchField, { flexBasis: MIN_SEARCH_FIELD_WIDTH * fontScale }]}
               />
             )}
             {isSearchable && (
@@ -155,6 +157,6 @@ export function HolderListScreen(props: Props): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm },
   filters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  searchField: { flexGrow: 1, flexBasis: 150 },
+  searchField: { flexGrow: 1 },
   item: { paddingBottom: spacing.sm },
 });

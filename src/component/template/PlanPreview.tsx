@@ -75,7 +75,7 @@ export function PlanPreview({ summary, isSingleHolder }: Props): ReactElement {
           tone="expiring"
           icon={Info}
           title={`${formatCount(missingEvidenceCount, 'credential')} will show as Missing`}
-          message="The dates are there, but this template needs evidence and none is added yet. To track dates only, turn off “Needs evidence” in the template."
+          message="They have no evidence yet. To track dates only, turn off “Needs evidence” in the template."
         />
       )}
       <ChangeGroup

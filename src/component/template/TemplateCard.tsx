@@ -29,7 +29,11 @@ export function TemplateCard({ template, isSelected, onPress }: Props): ReactEle
     <Card isSelected={isSelected} onPress={onPress} style={styles.card}>
       <IconTile icon={ClipboardList} tone="accent" size={onPress ? 40 : 52} />
       <View style={styles.text}>
-        <Text role={onPress ? undefined : 'heading'} variant={onPress ? 'rowTitle' : 'heading'}>
+        <Text
+          role={onPress ? undefined : 'heading'}
+          variant={onPress ? 'rowTitle' : 'heading'}
+          maxFontSizeMultiplier={onPress ? undefined : 1.5}
+        >
           {name}
         </Text>
         <Text variant="caption" tone="secondary">

@@ -9,7 +9,7 @@ import { Text } from '../common/Text';
 import { spacing } from '../common/theme';
 import { useAppSelector } from '../hook/storeHooks';
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 4;
 
 interface Props {
   query: string;

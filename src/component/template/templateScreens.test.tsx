@@ -103,6 +103,18 @@ test('a suggestion completes the title of a requirement', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Workers comp');
 });
 
+test('a title that contains its number is not suggested', async () => {
+  const credentials = [{ title: 'Policy GL778841', identifier: 'GL778841' }, { title: 'Bond' }];
+  const holders = [{ name: 'Dana', credentials }];
+  await renderApp({ records: buildRecords({ isPro: true, holders }) });
+  await openTab('Templates');
+  await press('New template');
+  await press('Add a requirement');
+
+  expect(screen.getByRole('button', { name: 'Bond' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Policy/ })).toBeNull();
+});
+
 test('previews, then applies to the holders that the search found', async () => {
   const { getStoredRecords } = await openCrewTemplate();
   await press('Apply to holders');

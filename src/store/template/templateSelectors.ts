@@ -1,6 +1,6 @@
 import { getEntry, listEntries } from '../../domain/record/shardedCollection';
 import type { Holder, Template } from '../../domain/record/types';
-import { listCommonTitles } from '../../domain/template/commonTitles';
+import { getTitleKey, listCommonTitles } from '../../domain/template/commonTitles';
 import {
   STARTING_POINTS,
   suggestRequirements,
@@ -48,7 +48,10 @@ export const selectHoldersByTemplate = createAppSelector([selectActiveHolders], 
   return groups;
 });
 
-export const selectCommonTitles = createAppSelector([selectRankedRows], listCommonTitles);
+/** Omits a title that contains an identifier, because its redacted form would link to nothing. */
+export const selectCommonTitles = createAppSelector([selectRankedRows], (rows) =>
+  listCommonTitles(rows.filter((row) => getTitleKey(row) === row.titleKey)),
+);
 
 const selectCommonTitleTemplate = createAppSelector(
   [selectCommonTitles],
