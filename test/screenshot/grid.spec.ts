@@ -1,3 +1,4 @@
+import { chooseFile, pressButton } from '../browser/support/evidence';
 import { expect, test } from './support/fixtures';
 
 test('team grid', async ({ page, openApp, capture }) => {
@@ -25,6 +26,26 @@ test('grid with long names and without a template', async ({ page, openApp, capt
   await capture('grid-template-picker');
   await page.getByRole('button', { name: /^Regional/ }).click();
   await capture('grid-long-names');
+});
+
+test('grid without problems', async ({ page, openApp, capture }) => {
+  await openApp({ billing: 'pro' });
+  await page.getByRole('button', { name: 'Import a spreadsheet' }).click();
+  await chooseFile(page, /^Choose a file/, {
+    name: 'crew.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Employee,Certificate,Expires\nDana Ruiz,First aid,2029-01-30'),
+  });
+  await page.addLocatorHandler(page.getByRole('button', { name: 'Not now' }), (button) =>
+    button.click(),
+  );
+  await pressButton(page, 'Import 1 credential');
+  await pressButton(page, 'Done');
+  await page.getByRole('tab', { name: 'Holders' }).click();
+  await page.getByRole('radio', { name: 'Grid' }).click();
+  await pressButton(page, 'Only with problems');
+  await expect(page.getByText('No problems')).toBeVisible();
+  await capture('grid-no-problems');
 });
 
 test('grid without holders', async ({ page, openApp, capture }) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { PreviewWindow } from '../browser/support/evidence';
 import { expect, test } from './support/fixtures';
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -46,6 +47,43 @@ test('applying a template', async ({ page, openApp, capture }) => {
   await capture('template-apply-preview');
 });
 
+test('applying to many holders', async ({ page, openApp, capture }) => {
+  await openApp({ scenario: 'large', credentialCount: '1000' });
+  await openTemplate(page, /^From your credentials/);
+  await page.getByLabel('Name', { exact: true }).fill('Night shift');
+  await capture('template-form-common-titles');
+  await pressButton(page, 'Save template');
+  await pressButton(page, /^Night shift.*Version 1/);
+  await pressButton(page, 'Apply to holders');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Preview changes');
+  await page.evaluate(() => {
+    const { keyValueStore } = (window as PreviewWindow).lanyardServices;
+    keyValueStore.setMany = () => new Promise(() => undefined);
+  });
+  await pressButton(page, /^Apply to \d+ holders/);
+  await expect(page.getByText(/^Applying to/)).toBeVisible();
+  await capture('template-apply-progress');
+});
+
+test('a template for credentials without one', async ({ page, openApp, capture }) => {
+  await openApp({ scenario: 'single-holder', billing: 'pro' });
+  await openTemplate(page, /^Nurse/);
+  await pressButton(page, 'Add a requirement');
+  await capture('template-requirement-suggestions');
+  await pressButton(page, /^Advanced cardiac/);
+  await page.getByRole('switch', { name: /^Needs evidence/ }).click();
+  await pressButton(page, 'Add to template');
+  await pressButton(page, 'Save template');
+  await pressButton(page, /^Nurse.*Version 1/);
+  await pressButton(page, 'Apply to holders');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Preview changes');
+  await capture('template-apply-missing-evidence');
+  await page.getByText(/^Kept unchanged/).scrollIntoViewIfNeeded();
+  await capture('template-apply-unmatched');
+});
+
 test('a holder on an older version', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team' });
   await openTemplate(page, /^Site crew/);
@@ -63,6 +101,8 @@ test('templates on the free tier', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team', billing: 'expired' });
   await page.getByRole('tab', { name: 'Templates' }).click();
   await capture('template-read-only');
+  await page.getByRole('tab', { name: 'Holders' }).click();
+  await capture('holders-free-tier');
 });
 
 test('the first template', async ({ page, openApp, capture }) => {
