@@ -68,24 +68,34 @@ function findOldestExpiryKey(rows: readonly ImportRow[]): string {
   return expiryKeys[expiryKeys.length - MAX_HISTORY_LENGTH] ?? PLACEHOLDER_EXPIRY_KEY;
 }
 
-/** Returns one outcome per row, and advances the target's expiry as the rows would. */
-function listOutcomes(group: RowGroup): Outcome[] {
+/** Adds the outcome of each row, and advances the target's expiry as the rows would. */
+function planGroup(group: RowGroup, isArchived: boolean, plannedRows: PlannedRow[]): void {
   const { rows, latestRow, target } = group;
   const oldestExpiryKey = findOldestExpiryKey(rows);
   let expiryKey = target ? target.expiryKey : null;
-  const outcomes = rows.map((row): Outcome => {
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index] ?? latestRow;
     const rowExpiryKey = getRowExpiryKey(row);
-    if (rowExpiryKey < oldestExpiryKey) return 'overLimit';
-    if (row === latestRow && rowExpiryKey === expiryKey && target && hasNewDetails(group, target)) {
-      return 'filled';
+    let outcome: Outcome;
+    if (isArchived) {
+      outcome = 'archived';
+    } else if (rowExpiryKey < oldestExpiryKey) {
+      outcome = 'overLimit';
+    } else if (
+      row === latestRow &&
+      rowExpiryKey === expiryKey &&
+      target &&
+      hasNewDetails(group, target)
+    ) {
+      outcome = 'filled';
+    } else {
+      outcome = compareExpiry(rowExpiryKey, expiryKey);
+      if (expiryKey === null || rowExpiryKey > expiryKey) expiryKey = rowExpiryKey;
     }
-    const outcome = compareExpiry(rowExpiryKey, expiryKey);
-    if (expiryKey === null || rowExpiryKey > expiryKey) expiryKey = rowExpiryKey;
-    return outcome;
-  });
+    plannedRows.push({ row, outcome, group });
+  }
   // Two groups can share a target, by its current and its earlier number.
   if (target && expiryKey !== null) target.expiryKey = expiryKey;
-  return outcomes;
 }
 
 /** Decides what each row would do to `records`. */
@@ -120,14 +130,9 @@ export async function planImport(
     const { holderKey } = group.latestRow;
     const holder = holders.get(holderKey);
     if (!holder) newHolderKeys.add(holderKey);
-    const isArchived = group.target ? group.target.isArchived : holder?.archived;
-    const outcomes = isArchived ? [] : listOutcomes(group);
-    group.rows.forEach((row, index) => {
-      const outcome = outcomes[index] ?? 'archived';
-      outcomeCounts[outcome] += 1;
-      plannedRows.push({ row, outcome, group });
-    });
+    planGroup(group, group.target?.isArchived ?? holder?.archived ?? false, plannedRows);
   });
+  plannedRows.forEach(({ outcome }) => (outcomeCounts[outcome] += 1));
 
   const changeCount = outcomeCounts.new + outcomeCounts.renewed + outcomeCounts.filled;
   return { plannedRows, outcomeCounts, changeCount, newHolderCount: newHolderKeys.size };

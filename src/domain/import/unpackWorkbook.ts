@@ -11,8 +11,8 @@ import {
   MAX_UNPACKED_BYTE_COUNT,
 } from './limits';
 
-/** Inflates to about 50 KB of XML, which Hermes parses in a few frames. */
-const CHUNK_BYTE_COUNT = 4096;
+/** Inflates to about 20 KB of XML, which Hermes parses in a few frames. */
+const CHUNK_BYTE_COUNT = 2048;
 /** Longer than the opening tag of a cell, which can span two chunks. */
 const CHUNK_OVERLAP_LENGTH = 100;
 
