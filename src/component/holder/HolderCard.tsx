@@ -52,11 +52,7 @@ export const HolderCard = memo(function HolderCard(props: Props): ReactElement {
       <View style={styles.identity}>
         <Avatar name={holder.name} size={onPress ? undefined : 52} />
         <View style={styles.text}>
-          <Text
-            role={onPress ? undefined : 'heading'}
-            variant={onPress ? 'rowTitle' : 'heading'}
-            maxFontSizeMultiplier={onPress ? undefined : 1.5}
-          >
+          <Text role={onPress ? undefined : 'heading'} variant={onPress ? 'rowTitle' : 'heading'}>
             {holder.name}
           </Text>
           {subtitle !== '' && (

@@ -29,11 +29,7 @@ export function TemplateCard({ template, isSelected, onPress }: Props): ReactEle
     <Card isSelected={isSelected} onPress={onPress} style={styles.card}>
       <IconTile icon={ClipboardList} tone="accent" size={onPress ? 40 : 52} />
       <View style={styles.text}>
-        <Text
-          role={onPress ? undefined : 'heading'}
-          variant={onPress ? 'rowTitle' : 'heading'}
-          maxFontSizeMultiplier={onPress ? undefined : 1.5}
-        >
+        <Text role={onPress ? undefined : 'heading'} variant={onPress ? 'rowTitle' : 'heading'}>
           {name}
         </Text>
         <Text variant="caption" tone="secondary">
