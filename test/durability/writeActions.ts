@@ -83,7 +83,8 @@ export const WRITE_ACTIONS: Record<
   editHolder: (c) => holderActions.editHolder(c.holderId, HOLDER, null),
   archiveHolder: (c) => holderActions.archiveHolder(c.holderId, true),
   deleteHolder: (c) => holderActions.deleteHolder(c.holderId),
-  createCredential: (c) => credentialActions.createCredential(c.input),
+  createCredential: async (c) =>
+    credentialActions.createCredential(c.input, await pickPdfEvidence(c)),
   editCredential: (c) => credentialActions.editCredential(c.id, c.input),
   recordRenewal: async (c) =>
     credentialActions.recordRenewal(c.id, { ...DATES, ...DETAILS }, await pickPdfEvidence(c)),

@@ -24,7 +24,7 @@ export function CategoryField({ value, onChange }: Props): ReactElement {
             icon={CATEGORY_ICONS[category]}
             isSelected={category === value}
             onPress={() => onChange(category)}
-            style={styles.chip}
+            isStretched
           />
         ))}
       </ChipRow>
@@ -35,5 +35,4 @@ export function CategoryField({ value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: 3 },
   row: { columnGap: 6 },
-  chip: { flexGrow: 1, minWidth: '26%' },
 });

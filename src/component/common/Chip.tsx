@@ -11,6 +11,8 @@ interface Props {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
+  /** Shares the row's spare width with the other chips, in place of most of its padding. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function Chip({
   icon: Icon,
   trailingIcon: TrailingIcon,
   accessibilityLabel,
+  isStretched,
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -34,11 +37,23 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed, style]}
+      style={({ pressed }) => [
+        styles.touchTarget,
+        isStretched && styles.stretched,
+        pressed && styles.pressed,
+        style,
+      ]}
     >
-      <View style={[styles.pill, Icon && styles.pillWithIcon, pillColors]}>
+      <View
+        style={[
+          styles.pill,
+          Icon && styles.pillWithIcon,
+          isStretched && styles.stretchedPill,
+          pillColors,
+        ]}
+      >
         {Icon && <Icon size={16} color={color} />}
-        <Text weight={isSelected ? 'semiBold' : 'medium'} style={[styles.label, { color }]}>
+        <Text weight="medium" style={[styles.label, { color }]}>
           {label}
         </Text>
         {TrailingIcon && <TrailingIcon size={16} color={color} />}
@@ -62,5 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   pillWithIcon: { paddingHorizontal: spacing.md },
+  stretched: { flexGrow: 1, minWidth: '26%' },
+  stretchedPill: { paddingHorizontal: 6 },
   label: { flexShrink: 1, fontSize: 14 },
 });

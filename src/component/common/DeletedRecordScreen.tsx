@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
@@ -8,7 +9,9 @@ import { Screen } from './Screen';
 export function DeletedRecordScreen({ onBack }: { onBack?(): void }): ReactElement {
   return (
     <Screen header={<NavigationBar onBack={onBack} />}>
-      <EmptyState icon={SearchX} title="No longer here" message="This record has been deleted." />
+      <EmptyState icon={SearchX} title="No longer here" message="This record has been deleted.">
+        {onBack && <Button label="Go back" onPress={onBack} />}
+      </EmptyState>
     </Screen>
   );
 }

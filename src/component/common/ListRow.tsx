@@ -13,6 +13,8 @@ interface Props extends RowContentProps {
   hasChevron?: boolean;
   /** A separate control at the end of the row, outside the row's own touch target. */
   action?: ReactNode;
+  /** Replaces the chevron. */
+  indicator?: ReactNode;
   isSelected?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -23,6 +25,7 @@ export function ListRow({
   onPress,
   hasChevron,
   action,
+  indicator,
   isSelected,
   disabled,
   accessibilityLabel,
@@ -41,7 +44,9 @@ export function ListRow({
     <RowContent
       {...contentProps}
       trailing={valueText || trailing}
-      indicator={isChevronVisible && <ChevronRight size={18} color={colors.textSecondary} />}
+      indicator={
+        indicator ?? (isChevronVisible && <ChevronRight size={18} color={colors.textSecondary} />)
+      }
     />
   );
   return (

@@ -25,7 +25,13 @@ export function NavigationBar({ title, onBack, onClose, leading, actions }: Prop
         {leading}
       </View>
       {hasTitle && (
-        <Text role="heading" variant="rowTitle" align="center" style={styles.title}>
+        <Text
+          role="heading"
+          variant="rowTitle"
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -7,6 +7,11 @@ import { spacing, type Tone } from './theme';
 
 const MAX_INLINE_FONT_SCALE = 1.4;
 
+/** True when the font size moves a row's trailing content under its title. */
+export function useIsRowStacked(): boolean {
+  return useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+}
+
 export interface RowContentProps {
   title: string;
   subtitle?: string | null;
@@ -34,7 +39,7 @@ export function RowContent({
   isDestructive,
   indicator,
 }: Props): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsRowStacked();
   return (
     <View style={styles.row}>
       {leading}

@@ -31,10 +31,14 @@ export function Sheet({ title, subtitle, onClose, ...contentProps }: Props): Rea
       {isPhone && <View style={[styles.handle, { backgroundColor: colors.border }]} />}
       <View style={styles.titleRow}>
         <View style={styles.text}>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="heading">
             {title}
           </Text>
-          {subtitle !== undefined && <Text tone="secondary">{subtitle}</Text>}
+          {subtitle !== undefined && (
+            <Text tone="secondary" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          )}
         </View>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>

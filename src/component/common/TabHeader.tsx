@@ -14,11 +14,11 @@ export function TabHeader({ title, subtitle, actions }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         )}

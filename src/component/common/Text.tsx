@@ -12,6 +12,9 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
+/** Titles start large, so they grow less, as the platforms' own titles do. */
+const MAX_TITLE_MULTIPLIER = 1.5;
+
 function getTextColor(colors: Colors, tone: TextTone | undefined): string {
   if (tone === undefined) return colors.text;
   if (tone === 'secondary') return colors.textSecondary;
@@ -28,8 +31,10 @@ export function Text({
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const isTitle = variant === 'title' || variant === 'heading';
   return (
     <NativeText
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_MULTIPLIER : undefined}
       {...textProps}
       style={[
         variantStyles[variant],

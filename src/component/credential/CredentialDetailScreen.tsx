@@ -49,7 +49,7 @@ function CredentialDetail({ row, ...props }: Props & { row: CredentialRow }): Re
   const openMenu = useCredentialMenu(row, { onOpenHolder: props.onOpenHolder, onDeleted: onBack });
   const hiddenIdentifiers = reveal.isRevealed ? [] : listIdentifiers(row.credential, row.periods);
   const redactText = (text: string): string => redactIdentifiers(text, hiddenIdentifiers);
-  const hasBottomInset = onBack !== undefined || layout === 'tabletWide';
+  const hasBottomInset = onBack !== undefined;
 
   const header = (
     <NavigationBar
@@ -58,7 +58,7 @@ function CredentialDetail({ row, ...props }: Props & { row: CredentialRow }): Re
         !onBack && (
           <Button
             variant="text"
-            label={row.holder.name}
+            label={redactText(row.holder.name)}
             onPress={() => props.onOpenHolder(row.holder.id)}
             style={styles.holderLink}
           />

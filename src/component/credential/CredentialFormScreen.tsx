@@ -9,9 +9,7 @@ import {
   type CredentialFormValues,
 } from '../../domain/credential/credentialSchemas';
 import { listIdentifiers, redactIdentifiers } from '../../domain/credential/identifierMasking';
-import { getUserMessage, UserFacingError } from '../../domain/error/UserFacingError';
 import { createCredential, editCredential } from '../../store/credential/credentialActions';
-import { saveEvidence } from '../../store/evidence/evidenceActions';
 import type { PendingEvidence } from '../../store/evidence/prepareEvidence';
 import { selectActiveHolders, selectCredentialRow } from '../../store/selectors';
 import { Button } from '../common/Button';
@@ -72,8 +70,6 @@ export function CredentialFormScreen({ credentialId, ...props }: Props): ReactEl
     defaultValues: getDefaultValues(row, props.holderId ?? soleHolderId),
   });
   const [evidence, setEvidence] = useState<PendingEvidence | null>(null);
-  // Set once a new credential exists, so that a retry after an evidence failure adds no duplicate.
-  const [storedId, setStoredId] = useState(credentialId);
   const allowLeave = useDiscardGuard(form.formState.isDirty || evidence !== null);
   const values = form.watch();
 
@@ -81,19 +77,10 @@ export function CredentialFormScreen({ credentialId, ...props }: Props): ReactEl
     row && !reveal.isRevealed ? listIdentifiers(row.credential, row.periods) : [];
   const redactText = (text: string): string => redactIdentifiers(text, hiddenIdentifiers);
 
-  async function saveAttachment(savedId: string, pending: PendingEvidence): Promise<void> {
-    await dispatch(saveEvidence(savedId, pending)).catch((error: unknown) => {
-      const advice = getUserMessage(error, 'Try again.');
-      throw new UserFacingError(`The credential is saved, but its evidence is not. ${advice}`);
-    });
-  }
-
   async function saveCredential(validValues: CredentialFormValues): Promise<void> {
     const input = toCredentialInput(validValues);
-    if (storedId !== undefined) await dispatch(editCredential(storedId, input));
-    const savedId = storedId ?? (await dispatch(createCredential(input)));
-    setStoredId(savedId);
-    if (evidence) await saveAttachment(savedId, evidence);
+    if (credentialId !== undefined) await dispatch(editCredential(credentialId, input));
+    const savedId = credentialId ?? (await dispatch(createCredential(input, evidence)));
     allowLeave();
     props.onSaved(savedId);
     showToast({ message: 'Credential saved' });

@@ -1,20 +1,18 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { CredentialRow } from '../../domain/credential/credentialRow';
 import { describeRowDate, describeStateDetail } from '../../domain/credential/describeRow';
-import { getRedactedTitle } from '../../domain/credential/identifierMasking';
+import { listIdentifiers, redactIdentifiers } from '../../domain/credential/identifierMasking';
 import { CATEGORY_LABELS, STATE_LABELS } from '../../domain/credential/labels';
 import type { CalendarDate } from '../../domain/date/types';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { GroupedRow } from '../common/GroupedRow';
 import { CATEGORY_ICONS } from '../common/icons';
 import { ListRow } from '../common/ListRow';
+import { useIsRowStacked } from '../common/RowContent';
 import { Text } from '../common/Text';
 import { spacing } from '../common/theme';
-
-/** Above this, `ListRow` moves its trailing content under the title. */
-const MAX_INLINE_FONT_SCALE = 1.4;
 
 interface Props {
   row: CredentialRow;
@@ -29,10 +27,13 @@ interface Props {
 
 function UnmemoizedRow({ row, currentDate, ...props }: Props): ReactElement {
   const { credential, holder, state, isArchived } = row;
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-  const title = getRedactedTitle(credential, row.periods);
+  const isStacked = useIsRowStacked();
+  const identifiers = listIdentifiers(credential, row.periods);
+  const title = redactIdentifiers(credential.title, identifiers);
   const subtitle = joinDetails(
-    props.isHolderShown ? holder.name : CATEGORY_LABELS[credential.category],
+    props.isHolderShown
+      ? redactIdentifiers(holder.name, identifiers)
+      : CATEGORY_LABELS[credential.category],
     describeRowDate(row, currentDate),
   );
   const tone = isArchived ? 'neutral' : state;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import IdCard from 'lucide-react-native/icons/id-card';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
@@ -14,6 +15,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
 import { spacing } from '../common/theme';
+import { useAndroidBack } from '../common/useAndroidBack';
 import { CredentialList } from '../credential/CredentialList';
 import { useAppSelector } from '../hook/storeHooks';
 import { NotificationBanners } from '../reminder/NotificationBanners';
@@ -48,6 +50,9 @@ export function DashboardScreen(props: Props): ReactElement {
     setFilter(NO_FILTER);
     setIsSearching(!isSearching);
   }
+
+  const isFocused = useIsFocused();
+  useAndroidBack(isSearching && isFocused, toggleSearch);
 
   const searchHeader = (
     <View style={styles.searchRow}>

@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { UserFacingError } from '../../domain/error/UserFacingError';
 import { startOver } from '../../store/backup/restoreActions';
 import { openRecords } from '../../store/launch/openRecords';
@@ -10,6 +9,7 @@ import { useRestoreAction } from '../backup/useRestoreAction';
 import { useOverlay } from '../common/overlay/useOverlay';
 import { ProgressView } from '../common/ProgressView';
 import { Screen } from '../common/Screen';
+import { useAndroidBack } from '../common/useAndroidBack';
 import { useAppDispatch, useAppStore } from '../hook/storeHooks';
 import { RecoveryOptions } from './RecoveryOptions';
 import { SnapshotOffer } from './SnapshotOffer';
@@ -30,14 +30,7 @@ export function RecoveryScreen({ isStoreAbsent }: { isStoreAbsent: boolean }): R
   const [isRestoringBackup, setIsRestoringBackup] = useState(false);
   const lookup = useLatestSnapshot(attemptCount);
 
-  useEffect(() => {
-    if (!isRestoringBackup || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsRestoringBackup(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isRestoringBackup]);
+  useAndroidBack(isRestoringBackup, () => setIsRestoringBackup(false));
 
   function retry(): Promise<void> {
     return task.run(async () => {

@@ -33,8 +33,7 @@ export function OptionSheet<Value>({
         icon={option.icon}
         isDestructive={option.isDestructive}
         isSelected={isSelected}
-        hasChevron={false}
-        trailing={isSelected && <Check size={20} color={colors.accent} />}
+        indicator={isSelected && <Check size={20} color={colors.accent} />}
         onPress={() => onClose(option.value)}
       />
     );
