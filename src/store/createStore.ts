@@ -1,6 +1,7 @@
 import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import type { Services } from '../api/Services';
 import { TaskQueue } from '../api/TaskQueue';
+import { lastImportReducer } from './import/lastImportSlice';
 import { notificationReducer } from './reminder/notificationSlice';
 import { storageReducer } from './storageSlice';
 import { readTime, timeReducer } from './timeSlice';
@@ -11,7 +12,12 @@ export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 export function createStore(services: Services, queue = new TaskQueue()): AppStore {
   const context: ThunkContext = { services, queue };
   return configureStore({
-    reducer: { storage: storageReducer, time: timeReducer, notification: notificationReducer },
+    reducer: {
+      storage: storageReducer,
+      time: timeReducer,
+      notification: notificationReducer,
+      lastImport: lastImportReducer,
+    },
     preloadedState: { time: readTime(services.clock) },
     devTools: false,
     middleware: (getDefaultMiddleware) =>

@@ -1,6 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../api/Services';
 import type { TaskQueue } from '../api/TaskQueue';
+import type { CompletedImport } from './import/lastImportSlice';
 import type { NotificationState } from './reminder/notificationSlice';
 import type { StorageState } from './storageSlice';
 import type { TimeState } from './timeSlice';
@@ -9,6 +10,7 @@ export interface RootState {
   storage: StorageState;
   time: TimeState;
   notification: NotificationState;
+  lastImport: CompletedImport | null;
 }
 
 export interface ThunkContext {

@@ -1,6 +1,5 @@
 import {
   chooseBackupFile,
-  clickButton,
   fillNewPassphrase,
   openSettingsRow,
   reloadWithoutStore,
@@ -8,6 +7,7 @@ import {
   submitPassphrase,
 } from './support/backupActions';
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/pageActions';
 
 test('an encrypted backup restores on a fresh install and survives a reload', async ({
   page,

@@ -1,17 +1,18 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { chooseFile, pressButton, type PreviewWindow } from './support/evidence';
+import { chooseFile, type PreviewWindow } from './support/evidence';
 import { expect, test } from './support/fixtures';
+import { clickButton, openTab } from './support/pageActions';
 
 async function attachPhoto(page: Page) {
   const create = { width: 1600, height: 1000, channels: 3, background: '#2150C8' } as const;
   const buffer = await sharp({ create }).jpeg().toBuffer();
-  await pressButton(page, /Basic life support/);
-  await pressButton(page, 'Add evidence');
+  await clickButton(page, /Basic life support/);
+  await clickButton(page, 'Add evidence');
   await chooseFile(page, /^Choose a photo/, { name: 'card.jpg', mimeType: 'image/jpeg', buffer });
-  await pressButton(page, 'Save evidence');
-  await pressButton(page, /^card\.jpg Version 1/);
+  await clickButton(page, 'Save evidence');
+  await clickButton(page, /^card\.jpg Version 1/);
   return buffer;
 }
 
@@ -19,7 +20,7 @@ test.beforeEach(({ openApp }) => openApp({ scenario: 'single-holder' }));
 
 test('an attached photo is shown full screen', async ({ page }) => {
   await attachPhoto(page);
-  await pressButton(page, 'View full screen');
+  await clickButton(page, 'View full screen');
 
   const image = page.getByRole('img', { name: 'card.jpg' }).locator('img');
   await expect(image).toHaveJSProperty('naturalWidth', 1600);
@@ -27,7 +28,7 @@ test('an attached photo is shown full screen', async ({ page }) => {
 
 test('a double tap zooms, and a drag stops at the edge of the photo', async ({ page }) => {
   await attachPhoto(page);
-  await pressButton(page, 'View full screen');
+  await clickButton(page, 'View full screen');
   const viewport = page.getByRole('img', { name: 'card.jpg' });
 
   await viewport.dblclick({ delay: 30 });
@@ -47,13 +48,13 @@ test('a shared photo has the attached bytes', async ({ page }) => {
   const expectedBytes = await attachPhoto(page);
   const download = page.waitForEvent('download');
 
-  await pressButton(page, 'Share');
+  await clickButton(page, 'Share');
 
   expect(await readFile(await (await download).path())).toEqual(expectedBytes);
 });
 
 test('the keyboard reaches nothing beneath the app lock', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('switch', { name: /^App lock/ }).click();
   await page.getByText('App lock is on').waitFor();
   await page.evaluate(() =>

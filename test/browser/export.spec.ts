@@ -1,13 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/pageActions';
 
 test('a manager finds one of 60 holders and exports a masked register', async ({
   page,
   openApp,
 }) => {
   await openApp({ scenario: 'large', credentialCount: '480' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('button', { name: 'Export', exact: true }).click();
   await page.getByRole('radio', { name: /^CSV register/ }).click();
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/pageActions';
 
 async function openGrid(page: Page) {
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('radio', { name: 'Grid' }).click();
 }
 

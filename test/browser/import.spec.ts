@@ -1,6 +1,7 @@
 import { createCsv, createXlsx } from '../support/spreadsheetFiles';
 import { expect, test } from './support/fixtures';
-import { chooseFile, clickButton } from './support/importActions';
+import { chooseFile } from './support/importActions';
+import { clickButton, openTab } from './support/pageActions';
 
 const HEADER = ['Employee', 'Certificate', 'Licence No.', 'Valid until'];
 
@@ -30,7 +31,7 @@ test('imports a workbook, and finds nothing new in it the second time', async ({
   await clickButton(page, 'Back');
   await expect(page.getByText('Master electrician').first()).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await clickButton(page, 'Import a spreadsheet');
   await chooseFile(page, 'Choose a file', 'crew.xlsx', workbook);
   await clickButton(page, '3 April');

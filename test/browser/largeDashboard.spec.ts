@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/pageActions';
 
 const MAX_MOUNTED_ROW_COUNT = 40;
 const getRows = (page) => page.getByLabel(/, (Expired|Missing|Expiring|Ready), /);
@@ -20,10 +21,10 @@ test('searching 5,000 credentials mounts at most 40 rows', async ({ page }) => {
 });
 
 test('a new day that begins behind the app lock mounts at most 40 rows', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('switch', { name: /^App lock/ }).click();
   await page.getByText('App lock is on').waitFor();
-  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await openTab(page, 'Dashboard');
   await page.evaluate(() => window.lanyardServices.appLifecycle.emit('background'));
   await page.getByText('Lanyard is locked').waitFor();
   await page.evaluate(() => {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { chooseFile, pressButton, type PreviewWindow } from './support/evidence';
+import { chooseFile, type PreviewWindow } from './support/evidence';
 import { expect, test } from './support/fixtures';
 import { createSubcontractorCsv } from './support/subcontractorRegister';
+import { clickButton, openTab } from './support/pageActions';
 
 test.use({ viewport: { width: 1194, height: 834 } });
 
@@ -27,62 +28,62 @@ test('a manager tracks 60 subcontractors from import to audit', async ({ page, o
   );
 
   await test.step('imports the register and buys Pro', async () => {
-    await pressButton(page, 'Import a spreadsheet');
+    await clickButton(page, 'Import a spreadsheet');
     await chooseFile(page, /^Choose a file/, {
       name: 'Subcontractor register.csv',
       mimeType: 'text/csv',
       buffer: Buffer.from(createSubcontractorCsv()),
     });
-    await pressButton(page, 'Expiry dates');
-    await pressButton(page, /^Import \d+ credentials/);
-    await pressButton(page, 'Start free trial');
-    await pressButton(page, /^Import \d+ credentials/);
+    await clickButton(page, 'Expiry dates');
+    await clickButton(page, /^Import \d+ credentials/);
+    await clickButton(page, 'Start free trial');
+    await clickButton(page, /^Import \d+ credentials/);
     await expect(page.getByText('Import finished')).toBeVisible();
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
   });
 
   await test.step('builds a template from the imported titles, and corrects a category', async () => {
     await openTab(page, 'Templates');
-    await pressButton(page, /^From your credentials/);
+    await clickButton(page, /^From your credentials/);
     await page.getByLabel('Name', { exact: true }).fill('Subcontractors');
-    await pressButton(page, /^Master Subcontract/);
-    await pressButton(page, 'Other');
-    await pressButton(page, 'Done');
-    await pressButton(page, 'Save template');
+    await clickButton(page, /^Master Subcontract/);
+    await clickButton(page, 'Other');
+    await clickButton(page, 'Done');
+    await clickButton(page, 'Save template');
   });
 
   await test.step('applies it, and gets a placeholder for each gap only', async () => {
-    await pressButton(page, 'Apply to holders');
-    await pressButton(page, 'Select all');
-    await pressButton(page, 'Preview changes');
+    await clickButton(page, 'Apply to holders');
+    await clickButton(page, 'Select all');
+    await clickButton(page, 'Preview changes');
     await expect(page.getByText('33 added as Missing')).toBeVisible();
     await expect(page.getByText(/56 will take the template’s category/)).toBeVisible();
-    await pressButton(page, 'Apply to 60 holders');
+    await clickButton(page, 'Apply to 60 holders');
     await openTab(page, 'Holders');
     await expect(page.getByText('60 holders · 480 credentials')).toBeVisible();
   });
 
   await test.step('requests the documents of a holder who is not ready', async () => {
     await openGrid(page);
-    await pressButton(page, 'Only with problems');
-    await pressButton(page, /^Alder Concrete.*problem/);
-    await pressButton(page, 'Request documents');
+    await clickButton(page, 'Only with problems');
+    await clickButton(page, /^Alder Concrete.*problem/);
+    await clickButton(page, 'Request documents');
     expect((await getShareSheet(page)).texts[0]).toContain('- General Liability (not on file)');
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Only with problems');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Only with problems');
   });
 
   await test.step('exports the report and the register', async () => {
-    await pressButton(page, 'Export');
-    await pressButton(page, 'Export PDF report');
-    await pressButton(page, 'Make another export');
+    await clickButton(page, 'Export');
+    await clickButton(page, 'Export PDF report');
+    await clickButton(page, 'Make another export');
     await page.getByRole('radio', { name: /^CSV register/ }).click();
-    await pressButton(page, 'Export CSV register');
+    await clickButton(page, 'Export CSV register');
     await expect(page.getByText('Your CSV register is ready')).toBeVisible();
     const [report, register] = (await getShareSheet(page)).files;
     expect(report?.fileName).toMatch(/2027-01-10\.pdf$/);
     expect(register?.text.trim().split('\r\n')).toHaveLength(481);
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
   });
 
   await test.step('keeps the records when the subscription expires', async () => {
@@ -98,7 +99,7 @@ test('a manager tracks 60 subcontractors from import to audit', async ({ page, o
   await test.step('subscribes again and returns to the grid', async () => {
     await openTab(page, 'Holders');
     await openGrid(page);
-    await pressButton(page, 'Subscribe');
+    await clickButton(page, 'Subscribe');
     await expect(page.getByText(/of 60 holders are ready/)).toBeVisible();
   });
 });

@@ -7,8 +7,9 @@ import {
   openSettingsRow,
   submitPassphrase,
 } from './support/backupActions';
-import { chooseFile, pressButton } from './support/evidence';
+import { chooseFile } from './support/evidence';
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/pageActions';
 
 const PASSPHRASE = 'night shift 2027';
 
@@ -56,20 +57,20 @@ test('a nurse on the free tier tracks nine credentials and restores them on an e
   await openApp({ permission: 'undetermined' });
 
   await test.step('enter nine credentials with evidence', async () => {
-    await pressButton(page, 'Add your first holder');
+    await clickButton(page, 'Add your first holder');
     await page.getByLabel('Name', { exact: true }).fill('Maya Lindqvist');
-    await pressButton(page, 'Save holder');
+    await clickButton(page, 'Save holder');
     for (const [index, [title, category, expiryDate]] of CREDENTIALS.entries()) {
-      await pressButton(page, 'Add credential');
+      await clickButton(page, 'Add credential');
       await page.getByLabel('Title', { exact: true }).fill(title);
-      await pressButton(page, category);
+      await clickButton(page, category);
       await pickDate('Expiry date', expiryDate);
       await page.getByLabel('Number', { exact: true }).fill(`RN447234${index}`);
-      await pressButton(page, /^Add evidence/);
+      await clickButton(page, /^Add evidence/);
       await chooseFile(page, /^Take a photo/, await createPhoto(`card-${index}.jpg`, '#2150C8'));
       await page.getByText(`card-${index}.jpg`).waitFor();
-      await pressButton(page, 'Save credential');
-      if (index === 0) await pressButton(page, 'Continue');
+      await clickButton(page, 'Save credential');
+      if (index === 0) await clickButton(page, 'Continue');
     }
     await expect(page.getByRole('heading', { name: '3 need attention' })).toBeVisible();
     await expect(page.getByRole('button', { name: '6 Ready' })).toBeVisible();
@@ -78,33 +79,33 @@ test('a nurse on the free tier tracks nine credentials and restores them on an e
   });
 
   await test.step('move a reminder', async () => {
-    await pressButton(page, /^Registered nurse license/);
-    await pressButton(page, 'Edit reminders');
+    await clickButton(page, /^Registered nurse license/);
+    await clickButton(page, 'Edit reminders');
     await page.getByRole('radio', { name: /^7 days before/ }).click();
-    await pressButton(page, /^Time of day/);
+    await clickButton(page, /^Time of day/);
     await submitPicker('18:30');
-    await pressButton(page, 'Done');
+    await clickButton(page, 'Done');
     await expect.poll(() => listFireTimes(page)).toContain('2027-01-23 18:30:00');
   });
 
   await test.step('unlock the planner with the promotion', async () => {
-    await pressButton(page, 'Planner');
-    await pressButton(page, /^Watch an ad/);
+    await clickButton(page, 'Planner');
+    await clickButton(page, /^Watch an ad/);
     await expect(page.getByRole('dialog', { name: 'Ad for Lanyard Pro' })).toBeVisible();
     await page.getByRole('button', { name: 'Mark done' }).click({ timeout: 60_000 });
     await expect(page.getByText('1 of 3 steps done')).toBeVisible();
   });
 
   await test.step('renew from the planner, with a new card', async () => {
-    await pressButton(page, 'Record renewal');
-    await pressButton(page, '2 years');
-    await pressButton(page, /^Add the new evidence/);
+    await clickButton(page, 'Record renewal');
+    await clickButton(page, '2 years');
+    await clickButton(page, /^Add the new evidence/);
     await chooseFile(page, /^Take a photo/, renewedCard);
     await page.getByText(renewedCard.name).waitFor();
-    await pressButton(page, 'Save renewal');
+    await clickButton(page, 'Save renewal');
     await expect.poll(() => listFireTimes(page)).toContain('2029-01-23 18:30:00');
-    await pressButton(page, 'Done');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Done');
+    await clickButton(page, 'Back');
     await expect(page.getByRole('heading', { name: '2 need attention' })).toBeVisible();
   });
 
@@ -113,33 +114,33 @@ test('a nurse on the free tier tracks nine credentials and restores them on an e
     await openSettingsRow(page, /^Back up/);
     await fillNewPassphrase(page, PASSPHRASE);
     const download = page.waitForEvent('download');
-    await pressButton(page, 'Save backup');
+    await clickButton(page, 'Save backup');
     await expect(page.getByText('Backup saved')).toBeVisible();
     return (await download).path();
   });
 
   await test.step('restore on an empty install', async () => {
     await reinstallApp(page);
-    await pressButton(page, 'Restore a backup');
+    await clickButton(page, 'Restore a backup');
     await chooseBackupFile(page, backupPath);
     await submitPassphrase(page, PASSPHRASE);
     await expect(page.getByText('9 credentials')).toBeVisible();
     await expect(page.getByText('10 evidence files')).toBeVisible();
-    await pressButton(page, 'Restore these records');
-    await pressButton(page, 'Continue');
+    await clickButton(page, 'Restore these records');
+    await clickButton(page, 'Continue');
     await expect(page.getByRole('heading', { name: '2 need attention' })).toBeVisible();
     await expect.poll(() => listFireTimes(page)).toEqual(expectedFireTimes);
   });
 
   await test.step('find the history and the card', async () => {
-    await pressButton(page, 'Search and filter');
+    await clickButton(page, 'Search and filter');
     await page.getByRole('searchbox').fill('nurse');
-    await pressButton(page, /^Registered nurse license/);
+    await clickButton(page, /^Registered nurse license/);
     await expect(page.getByText('Jan 30, 2027 – Jan 30, 2029')).toBeVisible();
     await expect(page.getByText('Until Jan 30, 2027')).toBeVisible();
-    await pressButton(page, /^renewed-card\.jpg Version 2/);
+    await clickButton(page, /^renewed-card\.jpg Version 2/);
     const download = page.waitForEvent('download');
-    await pressButton(page, 'Share');
+    await clickButton(page, 'Share');
     expect(await readFile(await (await download).path())).toEqual(renewedCard.buffer);
   });
 });

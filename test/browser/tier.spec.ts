@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/pageActions';
 
 test('the bundled promotion unlocks the planner', async ({ page, openApp }) => {
   await openApp({ scenario: 'single-holder' });
@@ -14,7 +15,7 @@ test('the bundled promotion unlocks the planner', async ({ page, openApp }) => {
 
 test('a draft over the free limit saves after a purchase', async ({ page, openApp }) => {
   await openApp({ scenario: 'team', billing: 'expired' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('button', { name: /Electrician.*1 expired/ }).click();
   await page.getByRole('button', { name: 'Add a credential' }).click();
   await page.getByLabel('Title', { exact: true }).fill('Scaffold permit');

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import {
   chooseBackupFile,
-  clickButton,
   fillNewPassphrase,
   FIXTURE_BACKUP_PATH,
   FIXTURE_PASSPHRASE,
@@ -11,6 +10,7 @@ import {
   submitPassphrase,
 } from '../browser/support/backupActions';
 import { test } from './support/fixtures';
+import { clickButton } from '../browser/support/pageActions';
 
 const DELETE_ONE_EVIDENCE_FILE = `lanyardServices.fileStore.deletePath(
   [...lanyardServices.fileStore.files.keys()].find((path) => path.includes('/evidence/')))`;

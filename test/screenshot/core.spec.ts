@@ -1,12 +1,13 @@
 import { expect, test } from './support/fixtures';
+import { openTab } from '../browser/support/pageActions';
 
 test('first launch', async ({ page, openApp, capture, pickDate }) => {
   await openApp({});
   await expect(page.getByText('Know what expires')).toBeVisible();
   await capture('dashboard-welcome');
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await capture('holders-empty');
-  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await openTab(page, 'Dashboard');
   await page.getByRole('button', { name: 'Add your first holder' }).click();
   await page.getByRole('button', { name: 'Save holder' }).click();
   await expect(page.getByText('Enter a name.')).toBeVisible();
@@ -86,7 +87,7 @@ test('placeholder', async ({ page, openApp, capture }) => {
 
 test('holders', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await capture('holders');
   await page.getByRole('button', { name: /Electrician.*1 expired/ }).click();
   await capture('holder');
@@ -94,13 +95,13 @@ test('holders', async ({ page, openApp, capture }) => {
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await capture('holder-delete');
   await page.getByRole('button', { name: 'Archive instead' }).click();
-  await expect(page.getByText('Dana Ruiz is archived')).toBeVisible();
+  await expect(page.getByText('Dana Ruiz is archived').last()).toBeVisible();
   await capture('holder-archived');
 });
 
 test('settings', async ({ page, openApp, capture, isTablet }) => {
   await openApp({ scenario: 'single-holder' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await capture('settings');
   if (isTablet) await page.getByRole('button', { name: 'Dates and reminders' }).click();
   await page.getByRole('button', { name: /^Expiring window/ }).click();
@@ -118,9 +119,9 @@ test('settings', async ({ page, openApp, capture, isTablet }) => {
 
 test('long names', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'long-names' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await capture('holders-long-names');
-  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await openTab(page, 'Dashboard');
   await capture('dashboard-long-names');
   await page.getByRole('button', { name: /^Commercial general/ }).click();
   await capture('credential-long-names');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { chooseFile, pressButton, type PreviewWindow } from '../browser/support/evidence';
+import { chooseFile, type PreviewWindow } from '../browser/support/evidence';
 import { test } from './support/fixtures';
+import { clickButton, openTab } from '../browser/support/pageActions';
 
 const PDF_FILE = {
   name: 'Renewal certificate ME7712345.pdf',
@@ -19,16 +20,16 @@ test('viewing evidence', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team' });
   await showEvidenceSection(page, /Master electrician/);
   await capture('evidence-section');
-  await pressButton(page, /^License card/);
+  await clickButton(page, /^License card/);
   await capture('evidence-photo');
-  await pressButton(page, 'View full screen');
+  await clickButton(page, 'View full screen');
   await capture('evidence-viewer');
-  await pressButton(page, 'Zoom in');
+  await clickButton(page, 'Zoom in');
   await capture('evidence-viewer-zoomed');
-  await pressButton(page, 'Close');
-  await pressButton(page, /^Version 1/);
+  await clickButton(page, 'Close');
+  await clickButton(page, /^Version 1/);
   await capture('evidence-earlier-version');
-  await pressButton(page, 'Delete version 1');
+  await clickButton(page, 'Delete version 1');
   await capture('evidence-delete');
 });
 
@@ -36,52 +37,52 @@ test('adding evidence', async ({ page, openApp, capture, pickDate }) => {
   await openApp({ scenario: 'team' });
   await showEvidenceSection(page, /Workers’ compensation/);
   await capture('evidence-required');
-  await pressButton(page, 'Add evidence');
+  await clickButton(page, 'Add evidence');
   await capture('evidence-sources');
   await chooseFile(page, /^Choose a document/, { ...PDF_FILE, buffer: Buffer.from('text') });
   await page.getByRole('alert').waitFor();
   await capture('evidence-refused');
-  await pressButton(page, /^Details only/);
-  await pressButton(page, 'Save evidence');
+  await clickButton(page, /^Details only/);
+  await clickButton(page, 'Save evidence');
   await capture('evidence-details-empty');
   await page.getByLabel('Reference').fill('CERT-554410');
   await page
     .getByLabel('Note')
     .fill('The broker showed the original on site. A copy is to follow.');
   await pickDate('Original seen', '2027-01-08');
-  await pressButton(page, 'Save evidence');
-  await pressButton(page, /^Original seen No file/);
+  await clickButton(page, 'Save evidence');
+  await clickButton(page, /^Original seen No file/);
   await capture('evidence-details');
 });
 
 test('replacing evidence on the free tier', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'single-holder' });
-  await pressButton(page, /Registered nurse license/);
-  await pressButton(page, /^License card/);
-  await pressButton(page, 'Replace');
+  await clickButton(page, /Registered nurse license/);
+  await clickButton(page, /^License card/);
+  await clickButton(page, 'Replace');
   await chooseFile(page, /^Choose a document/, { ...PDF_FILE, name: 'License RN4472345.pdf' });
   await page.getByLabel('Name').waitFor();
   await capture('evidence-picked');
-  await pressButton(page, 'Save evidence');
+  await clickButton(page, 'Save evidence');
   await page.getByText('Open PDF').waitFor();
   await capture('evidence-pdf-free');
   await page.evaluate(() => {
     (window as PreviewWindow).lanyardServices.documentViewer.outcome = 'unsupported';
   });
-  await pressButton(page, 'Open PDF');
+  await clickButton(page, 'Open PDF');
   await capture('evidence-unsupported');
 });
 
 test('evidence in a renewal', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team' });
-  await pressButton(page, /Master electrician/);
-  await pressButton(page, 'Record renewal');
-  await pressButton(page, /^Add the new evidence/);
+  await clickButton(page, /Master electrician/);
+  await clickButton(page, 'Record renewal');
+  await clickButton(page, /^Add the new evidence/);
   await capture('evidence-renewal-sources');
   await chooseFile(page, /^Choose a document/, PDF_FILE);
   await page.getByRole('button', { name: 'Remove the new evidence' }).waitFor();
   await capture('evidence-renewal-picked');
-  await pressButton(page, 'Save renewal');
+  await clickButton(page, 'Save renewal');
   await page.getByText('From before this renewal').scrollIntoViewIfNeeded();
   await capture('evidence-after-renewal');
 });
@@ -91,20 +92,20 @@ test('a missing file with a long name', async ({ page, openApp, capture }) => {
   await page.evaluate(() => (window as PreviewWindow).lanyardServices.fileStore.files.clear());
   await showEvidenceSection(page, /Commercial general liability/);
   await capture('evidence-missing-row');
-  await pressButton(page, /^Certificate of insurance/);
+  await clickButton(page, /^Certificate of insurance/);
   await capture('evidence-missing');
-  await pressButton(page, 'Replace');
+  await clickButton(page, 'Replace');
   const buffer = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
   await chooseFile(page, /^Choose a photo/, { name: 'a.heic', mimeType: 'image/heic', buffer });
-  await pressButton(page, 'Save evidence');
+  await clickButton(page, 'Save evidence');
   await page.getByText('Open photo').waitFor();
   await capture('evidence-undecodable');
 });
 
 test('the app lock', async ({ page, openApp, capture, isTablet }) => {
   await openApp({ scenario: 'single-holder' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  if (isTablet) await pressButton(page, 'Privacy and terms');
+  await openTab(page, 'Settings');
+  if (isTablet) await clickButton(page, 'Privacy and terms');
   await page.getByRole('switch', { name: /^App lock/ }).click();
   await page.getByText('App lock is on').waitFor();
   await capture('lock-setting');
@@ -114,6 +115,6 @@ test('the app lock', async ({ page, openApp, capture, isTablet }) => {
     appLifecycle.emit('background');
   });
   await capture('lock-screen');
-  await pressButton(page, 'Unlock');
+  await clickButton(page, 'Unlock');
   await capture('lock-failed');
 });

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { FakeServices } from '../../dev/createFakeServices';
 import { test } from './support/fixtures';
+import { openTab } from '../browser/support/pageActions';
 
 type PreviewWindow = { lanyardServices: FakeServices };
 
 async function openExport(page: Page) {
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('button', { name: 'Export', exact: true }).click();
 }
 

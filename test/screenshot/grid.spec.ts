@@ -1,9 +1,10 @@
-import { chooseFile, pressButton } from '../browser/support/evidence';
+import { chooseFile } from '../browser/support/evidence';
 import { expect, test } from './support/fixtures';
+import { clickButton, openTab } from '../browser/support/pageActions';
 
 test('team grid', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('radio', { name: 'Grid' }).click();
   const cell = page.getByRole('button', { name: /^Dana Ruiz, Background check/ });
   await expect(cell).toBeAttached();
@@ -19,7 +20,7 @@ test('team grid', async ({ page, openApp, capture }) => {
 
 test('grid with long names and without a template', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'long-names' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('radio', { name: 'Grid' }).click();
   await capture('grid-by-title');
   await page.getByRole('button', { name: /^Template,/ }).click();
@@ -39,18 +40,18 @@ test('grid without problems', async ({ page, openApp, capture }) => {
   await page.addLocatorHandler(page.getByRole('button', { name: 'Not now' }), (button) =>
     button.click(),
   );
-  await pressButton(page, 'Import 1 credential');
-  await pressButton(page, 'Done');
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await clickButton(page, 'Import 1 credential');
+  await clickButton(page, 'Done');
+  await openTab(page, 'Holders');
   await page.getByRole('radio', { name: 'Grid' }).click();
-  await pressButton(page, 'Only with problems');
+  await clickButton(page, 'Only with problems');
   await expect(page.getByText('No problems')).toBeVisible();
   await capture('grid-no-problems');
 });
 
 test('grid without holders', async ({ page, openApp, capture }) => {
   await openApp({ billing: 'pro' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('radio', { name: 'Grid' }).click();
   await capture('grid-empty');
 });
@@ -58,7 +59,7 @@ test('grid without holders', async ({ page, openApp, capture }) => {
 test('grid in a low window', async ({ page, openApp, capture }) => {
   await page.setViewportSize({ width: 667, height: 375 });
   await openApp({ scenario: 'team' });
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await page.getByRole('radio', { name: 'Grid' }).click();
   await page.getByRole('button', { name: /^Elif Şahin, Trade license/ }).scrollIntoViewIfNeeded();
   await capture('grid-low-window');

@@ -1,6 +1,7 @@
-import { chooseFile, clickButton } from '../browser/support/importActions';
+import { chooseFile } from '../browser/support/importActions';
 import { createCsv, createXlsx } from '../support/spreadsheetFiles';
 import { expect, test } from './support/fixtures';
+import { clickButton, openTab } from '../browser/support/pageActions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran de la Cruz Montenegro';
 const HEADER = 'Employee,Certificate,Licence No.,Valid until';
@@ -46,7 +47,7 @@ test('a file with one row per credential', async ({ page, capture }) => {
   await capture('import-finished');
   await clickButton(page, 'Back');
 
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await clickButton(page, 'Import a spreadsheet');
   await chooseFile(page, 'Choose a file', 'crew-register.csv', createCsv(HEADER, ...SECOND_LINES));
   await page.getByText('Which date is 03/04/2027?').waitFor();
@@ -110,6 +111,6 @@ test('a file without holders, and a refused file', async ({ page, capture }) => 
   await clickButton(page, 'Close');
 
   await chooseFile(page, 'Choose another file', 'crew.csv', Uint8Array.of(0x4a, 0xe9, 0x0a));
-  await page.getByText('This file can’t be imported').waitFor();
+  await page.getByText('This file cannot be imported').waitFor();
   await capture('import-refused');
 });

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { clickButton, openTab } from '../browser/support/pageActions';
 
 async function openPaywall(page: Page) {
-  await page.getByRole('tab', { name: 'Holders' }).click();
+  await openTab(page, 'Holders');
   await clickButton(page, 'Add holder');
 }
 
@@ -60,7 +57,7 @@ test('store offline', async ({ page, openApp, capture }) => {
 
 test('plan settings', async ({ page, openApp, capture }) => {
   await openApp({ scenario: 'team', billing: 'expired' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('Lanyard Free')).toBeVisible();
   await capture('plan-over-limit');
   await clickButton(page, 'See Lanyard Pro');

@@ -29,9 +29,10 @@ export async function waitForIdle() {
   });
 }
 
-/** The tab navigator updates its state from a timer, 32 ms after it mounts or changes tab. */
+/** The tab navigator updates its state from a timer, 32 ms after the frame in which it changes tab. */
 export async function waitForTabTransition() {
-  await act(() => new Promise((resolve) => setRealTimeout(resolve, 50)));
+  for (const delay of [20, 40])
+    await act(() => new Promise((resolve) => setRealTimeout(resolve, delay)));
   await waitForIdle();
 }
 

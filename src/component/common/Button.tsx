@@ -20,6 +20,7 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   disabled?: boolean;
+  numberOfLines?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -44,6 +45,7 @@ export function Button({
   icon: Icon,
   isLoading = false,
   disabled = false,
+  numberOfLines,
   accessibilityLabel,
   style,
 }: Props): ReactElement {
@@ -70,6 +72,7 @@ export function Button({
         variant={variant === 'text' ? 'body' : 'rowTitle'}
         weight="semiBold"
         align="center"
+        numberOfLines={numberOfLines}
         style={[styles.label, { color }]}
       >
         {label}

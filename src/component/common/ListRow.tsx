@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { NarrowColumnContext } from './narrowColumn';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
 import { spacing, useTheme } from './theme';
@@ -33,8 +34,10 @@ export function ListRow({
   ...contentProps
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const isNarrowColumn = useContext(NarrowColumnContext);
   const isChevronVisible =
-    hasChevron ?? Boolean(onPress && !trailing && !action && !contentProps.isDestructive);
+    !isNarrowColumn &&
+    (hasChevron ?? Boolean(onPress && !trailing && !action && !contentProps.isDestructive));
   const valueText = value !== undefined && (
     <Text weight="medium" align="right" tone={onPress ? 'accent' : 'secondary'}>
       {value}

@@ -1,15 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconTile } from './IconTile';
+import { NarrowColumnContext } from './narrowColumn';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
 
 const MAX_INLINE_FONT_SCALE = 1.4;
 
-/** True when the font size moves a row's trailing content under its title. */
+/** True when the font size or a narrow column moves a row's trailing content under its title. */
 export function useIsRowStacked(): boolean {
-  return useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isNarrowColumn = useContext(NarrowColumnContext);
+  return useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE || isNarrowColumn;
 }
 
 export interface RowContentProps {
@@ -45,7 +47,7 @@ export function RowContent({
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'expired' : iconTone} />}
       <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
-        <View style={!isStacked && styles.inlineText}>
+        <View style={isStacked ? styles.stackedText : styles.inlineText}>
           <Text variant="rowTitle" tone={isDestructive ? 'expired' : undefined}>
             {title}
           </Text>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   },
   inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  stackedText: { alignSelf: 'stretch' },
   inlineText: { flex: 1 },
   inlineTrailing: { maxWidth: '55%' },
 });

@@ -41,6 +41,7 @@ export function SegmentedControl<Value>({
               <Text
                 weight="semiBold"
                 align="center"
+                maxFontSizeMultiplier={1.4}
                 tone={isSelected ? undefined : 'secondary'}
                 style={styles.label}
               >

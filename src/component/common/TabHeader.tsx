@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NarrowColumnContext } from './narrowColumn';
 import { Text } from './Text';
 import { spacing } from './theme';
 
@@ -11,10 +12,11 @@ interface Props {
 
 /** The large title row of a tab. Its parent supplies the gutters. */
 export function TabHeader({ title, subtitle, actions }: Props): ReactElement {
+  const isNarrowColumn = useContext(NarrowColumnContext);
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
-        <Text role="heading" variant="title">
+      <View style={[styles.text, isNarrowColumn && styles.narrowText]}>
+        <Text role="heading" variant={isNarrowColumn ? 'heading' : 'title'}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingLeft: spacing.xs },
+  narrowText: { flexBasis: 100 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -60,6 +60,7 @@ function CredentialDetail({ row, ...props }: Props & { row: CredentialRow }): Re
             variant="text"
             label={redactText(row.holder.name)}
             onPress={() => props.onOpenHolder(row.holder.id)}
+            numberOfLines={1}
             style={styles.holderLink}
           />
         )

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import {
   listMonthStarts,
@@ -8,6 +8,7 @@ import {
 } from '../../domain/dashboard/timeline';
 import { formatDate } from '../../domain/date/formatDate';
 import type { CalendarDate } from '../../domain/date/types';
+import { NarrowColumnContext } from '../common/narrowColumn';
 import { Text } from '../common/Text';
 import { useTheme } from '../common/theme';
 
@@ -15,6 +16,7 @@ const DOT_SIZE = 13;
 const LABEL_WIDTH = 48;
 /** A month that starts sooner would overlap the "Today" label. */
 const MIN_MONTH_LABEL_OFFSET = 14;
+const MIN_NARROW_MONTH_LABEL_OFFSET = 26;
 
 interface Props {
   stacks: readonly TimelineStack[];
@@ -51,6 +53,9 @@ function DotStack({ dayOffset, states }: TimelineStack): ReactElement {
 /** The drawing only. `TimelineCard` supplies the touch targets and the text equivalent. */
 export function TimelineChart({ stacks, currentDate, expiringWindowDays }: Props): ReactElement {
   const { colors } = useTheme();
+  const minMonthLabelOffset = useContext(NarrowColumnContext)
+    ? MIN_NARROW_MONTH_LABEL_OFFSET
+    : MIN_MONTH_LABEL_OFFSET;
   const hasCounts = stacks.some(({ states }) => states.length > MAX_DOTS_PER_STACK);
   const windowStyle = {
     width: toTimelinePercent(expiringWindowDays),
@@ -80,7 +85,7 @@ export function TimelineChart({ stacks, currentDate, expiringWindowDays }: Props
         {listMonthStarts(currentDate).map(({ date, dayOffset }) => (
           <View key={date} style={[styles.centered, { left: toTimelinePercent(dayOffset) }]}>
             <View style={[styles.tick, { backgroundColor: colors.inputBorder }]} />
-            {dayOffset >= MIN_MONTH_LABEL_OFFSET && (
+            {dayOffset >= minMonthLabelOffset && (
               <Text variant="caption" tone="secondary" allowFontScaling={false}>
                 {formatDate(date, 'month')}
               </Text>

@@ -24,6 +24,7 @@ const SCROLLING_TABLE_HEIGHT_FRACTION = 0.7;
 
 interface Props extends GridCallbacks {
   renderHeader(subtitle: string, onExport?: () => void): ReactNode;
+  onAddHolder(): void;
   onOpenTemplates(): void;
   onExport(asOfDate: CalendarDate, holderIds: string[]): void;
 }
@@ -33,7 +34,7 @@ function getScopeId({ template }: GridScope): string | null {
 }
 
 export function TeamGridScreen(props: Props): ReactElement {
-  const { renderHeader, onOpenTemplates, onExport, ...callbacks } = props;
+  const { renderHeader, onAddHolder, onOpenTemplates, onExport, ...callbacks } = props;
   const layout = useLayout();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const currentDate = useAppSelector(selectCurrentDate);
@@ -83,7 +84,9 @@ export function TeamGridScreen(props: Props): ReactElement {
           icon={Users}
           title="No holders to show"
           message="Add a holder or import a spreadsheet to see who is ready."
-        />
+        >
+          <Button label="Add a holder" onPress={onAddHolder} />
+        </EmptyState>
       );
     }
     return (
@@ -125,7 +128,7 @@ export function TeamGridScreen(props: Props): ReactElement {
     <Screen
       isFullWidth
       isScrollable={!isTableShown || !isHeaderFixed}
-      hasBottomInset={layout === 'tabletWide'}
+      hasBottomInset={false}
       header={isHeaderFixed && header}
     >
       {!isHeaderFixed && header}

@@ -15,7 +15,6 @@ import { NavigationBar } from '../common/NavigationBar';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { spacing } from '../common/theme';
-import { useLayout } from '../common/useLayout';
 import { CredentialList } from '../credential/CredentialList';
 import { useRequestDocuments } from '../export/useRequestDocuments';
 import { useAppSelector } from '../hook/storeHooks';
@@ -38,7 +37,6 @@ interface Props extends HolderDetailCallbacks {
 }
 
 function HolderDetail({ holder, onBack, ...props }: Props & { holder: Holder }): ReactElement {
-  const layout = useLayout();
   const rankedRows = useAppSelector((state) => selectHolderRows(state, holder.id));
   const requestDocuments = useRequestDocuments();
   const { openMenu, setArchived } = useHolderMenu(holder, rankedRows, onBack);
@@ -82,7 +80,7 @@ function HolderDetail({ holder, onBack, ...props }: Props & { holder: Holder }):
   return (
     <Screen
       isScrollable={false}
-      hasBottomInset={onBack !== undefined || layout === 'tabletWide'}
+      hasBottomInset={onBack !== undefined}
       header={navigationBar}
       footer={
         !holder.archived && (

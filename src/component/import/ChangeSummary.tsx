@@ -3,7 +3,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import type { ImportPreview } from '../../domain/import/buildPreview';
-import type { Outcome } from '../../domain/import/planImport';
+import type { PlannedRow } from '../../domain/import/planImport';
 import type { ImportChoices } from '../../domain/import/types';
 import { formatCount, formatNumber } from '../../domain/text/formatCount';
 import { ListGroup } from '../common/ListGroup';
@@ -14,6 +14,9 @@ import { describePlannedRow, getRowTitle } from './importText';
 import { ListSheet } from './ListSheet';
 import { CHANGE_DISPLAYS, SKIP_DISPLAYS } from './outcomes';
 import { SameTitleSheet } from './SameTitleSheet';
+
+const RETITLED_EXPLANATION =
+  'If the number is the holder’s and not the credential’s, leave its column out to add these as new.';
 
 interface Props {
   preview: ImportPreview;
@@ -31,14 +34,22 @@ export function ChangeSummary({ preview, onChoose }: Props): ReactElement {
         .map(({ group }) => group),
     [plan],
   );
+  const retitledRenewals = useMemo(
+    () =>
+      plan.plannedRows.filter(
+        ({ row, outcome, group }) =>
+          outcome === 'renewed' && group.target !== null && group.target.titleKey !== row.titleKey,
+      ),
+    [plan],
+  );
+  const retitledTitle = `${formatCount(retitledRenewals.length, 'renewal')} under another title`;
   const errorRowCount = useMemo(
     () => new Set(errors.map((error) => error.rowNumber)).size,
     [errors],
   );
   const errorsTitle = `${formatCount(errorRowCount, 'row')} to fix`;
 
-  function showRows(outcome: Outcome, title: string, explanation: string): void {
-    const items = plan.plannedRows.filter((planned) => planned.outcome === outcome);
+  function showRows(items: readonly PlannedRow[], title: string, explanation: string): void {
     void open((close) => (
       <ListSheet
         title={title}
@@ -93,7 +104,13 @@ export function ChangeSummary({ preview, onChoose }: Props): ReactElement {
           iconTone={tone}
           title={title}
           subtitle={hasNewHolders ? formatCount(plan.newHolderCount, 'new holder') : null}
-          onPress={() => showRows(outcome, title, explanation)}
+          onPress={() =>
+            showRows(
+              plan.plannedRows.filter((row) => row.outcome === outcome),
+              title,
+              explanation,
+            )
+          }
         />
       );
     });
@@ -109,6 +126,15 @@ export function ChangeSummary({ preview, onChoose }: Props): ReactElement {
             title={`${formatNumber(sameTitleGroups.length)} with a different number`}
             subtitle="Same title. Choose new or renewal"
             onPress={chooseRenewals}
+          />
+        )}
+        {retitledRenewals.length > 0 && (
+          <ListRow
+            icon={TriangleAlert}
+            iconTone="expiring"
+            title={retitledTitle}
+            subtitle="Only the number matches. Check before you import"
+            onPress={() => showRows(retitledRenewals, retitledTitle, RETITLED_EXPLANATION)}
           />
         )}
         {pendingCount > 0 && (

@@ -3,7 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { formatCount, formatNumber } from '../../domain/text/formatCount';
-import { selectCanUndoImport, type CompletedImport } from '../../store/import/importActions';
+import { selectUndoableImport } from '../../store/import/importActions';
+import type { CompletedImport } from '../../store/import/lastImportSlice';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ListGroup } from '../common/ListGroup';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function FinishedStep({ completed, errorCount, onBack, onUndo }: Props): ReactElement {
-  const canUndo = useAppSelector((state) => selectCanUndoImport(state, completed));
+  const canUndo = useAppSelector(selectUndoableImport) === completed;
   const { outcomeCounts, newHolderCount } = completed;
   return (
     <ImportPage onBack={onBack} footer={<Button label="Done" onPress={onBack} />}>

@@ -59,6 +59,21 @@ test.each(['Undo', 'Undo this import'])('%p removes what was imported', async (l
   expect(countEntries((await app.getStoredRecords()).holders)).toBe(0);
 });
 
+test('an import can be undone after its screen was closed', async () => {
+  const app = await openFile([HEADER, 'Dana,CPR,2027-03-15'], LICENSE_RECORDS);
+  await confirmImport('Import 1 credential');
+  await press('Done');
+  await press('Import a spreadsheet');
+  await press('Undo the last import');
+  await screen.findByText('Import undone');
+  expect(countEntries((await app.getStoredRecords()).credentials)).toBe(1);
+});
+
+test('warns of a renewal that matches only by number', async () => {
+  await openFile([`${HEADER},Licence No.`, 'Dana,Forklift,2029-03-15,TX-12345'], LICENSE_RECORDS);
+  expect(await screen.findByText('1 renewal under another title')).toBeOnTheScreen();
+});
+
 test('asks for the holder of a file that names none', async () => {
   const app = await openFile(['Certificate,Valid until', 'CPR,2027-03-15']);
   await press('Choose the holder');

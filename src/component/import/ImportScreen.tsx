@@ -5,11 +5,8 @@ import { getUserMessage } from '../../domain/error/UserFacingError';
 import { MAX_FILE_BYTE_COUNT } from '../../domain/import/limits';
 import type { Worksheet } from '../../domain/import/types';
 import { formatCount } from '../../domain/text/formatCount';
-import {
-  readPickedSpreadsheet,
-  undoImport,
-  type CompletedImport,
-} from '../../store/import/importActions';
+import { readPickedSpreadsheet, undoImport } from '../../store/import/importActions';
+import type { CompletedImport } from '../../store/import/lastImportSlice';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ProgressView } from '../common/ProgressView';
@@ -101,7 +98,7 @@ export function ImportScreen({ onBack }: { onBack(): void }): ReactElement {
 
   switch (step.name) {
     case 'intro':
-      return <IntroStep onBack={onBack} onChooseFile={chooseFile} />;
+      return <IntroStep onBack={onBack} onChooseFile={chooseFile} onUndo={revertImport} />;
     case 'reading':
       return (
         <ImportPage onBack={onBack}>
@@ -121,7 +118,7 @@ export function ImportScreen({ onBack }: { onBack(): void }): ReactElement {
           <EmptyState
             icon={FileX}
             iconTone="expired"
-            title="This file can’t be imported"
+            title="This file cannot be imported"
             message={step.message}
           />
         </ImportPage>

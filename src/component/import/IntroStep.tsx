@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from '../../domain/import/limits';
 import { formatByteCount } from '../../domain/text/formatByteCount';
-import { formatNumber } from '../../domain/text/formatCount';
+import { formatCount, formatNumber } from '../../domain/text/formatCount';
+import { selectUndoableImport } from '../../store/import/importActions';
+import type { CompletedImport } from '../../store/import/lastImportSlice';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { spacing } from '../common/theme';
+import { useAppSelector } from '../hook/storeHooks';
 import { ExampleTable } from './ExampleTable';
 import { ImportPage } from './ImportPage';
 
@@ -26,14 +30,25 @@ const GRID_EXAMPLE = [
 interface Props {
   onBack(): void;
   onChooseFile(): void;
+  onUndo(completed: CompletedImport): void;
 }
 
-export function IntroStep({ onBack, onChooseFile }: Props): ReactElement {
+export function IntroStep({ onBack, onChooseFile, onUndo }: Props): ReactElement {
+  const lastImport = useAppSelector(selectUndoableImport);
   return (
     <ImportPage
       onBack={onBack}
       footer={<Button icon={FileUp} label="Choose a file" onPress={onChooseFile} />}
     >
+      {lastImport && (
+        <Banner
+          tone="accent"
+          title={`${formatCount(lastImport.changeCount, 'credential')} imported`}
+          message="You can undo this until your next change."
+          actionLabel="Undo the last import"
+          onAction={() => onUndo(lastImport)}
+        />
+      )}
       <View style={styles.introduction}>
         <Text role="heading" variant="heading">
           Bring in the list you have

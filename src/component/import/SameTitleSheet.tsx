@@ -44,7 +44,7 @@ export function SameTitleSheet({ groups, initialTargets, onClose }: Props): Reac
   return (
     <ListSheet
       title="Same title, different number"
-      subtitle="The number or issuer doesn’t match. Each is added as new unless you mark it as a renewal."
+      subtitle="The number or issuer does not match. Each is added as new unless you mark it as a renewal."
       items={groups}
       onClose={() => onClose(targets)}
       footer={<Button label="Done" onPress={() => onClose(targets)} />}

@@ -16,7 +16,6 @@ import { NavigationBar } from '../common/NavigationBar';
 import { useOverlay } from '../common/overlay/useOverlay';
 import { Screen } from '../common/Screen';
 import { useToast } from '../common/toast/useToast';
-import { useLayout } from '../common/useLayout';
 import { useAppDispatch, useAppSelector } from '../hook/storeHooks';
 import { useToastAction } from '../hook/useAction';
 import { useProGate } from '../hook/usePaywall';
@@ -39,7 +38,6 @@ function TemplateDetail({
   ...props
 }: Props & { template: Template }): ReactElement {
   const dispatch = useAppDispatch();
-  const layout = useLayout();
   const { confirm } = useOverlay();
   const showToast = useToast();
   const runAction = useToastAction();
@@ -105,7 +103,7 @@ function TemplateDetail({
   return (
     <Screen
       isScrollable={false}
-      hasBottomInset={onBack !== undefined || layout === 'tabletWide'}
+      hasBottomInset={onBack !== undefined}
       header={navigationBar}
       footer={
         <Button

@@ -129,7 +129,7 @@ export class PeriodReader {
 
   private createStateError(cells: Cells): PeriodReading {
     const state = quoteText(cleanLine(getCell(cells, this.stateIndex)));
-    return { kind: 'error', message: `It is marked ${state}, so its dates don’t count` };
+    return { kind: 'error', message: `It is marked ${state}, so its dates do not count` };
   }
 
   private explainEmptyExpiry(stateHint: StateHint): EmptyExpiryMeaning {

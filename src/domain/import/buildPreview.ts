@@ -6,6 +6,7 @@ import { findHeaderRow } from './findHeaderRow';
 import { planImport, type ImportPlan, type ImportRequest } from './planImport';
 import { scaleProgress } from './progress';
 import { readRows, type SheetReading } from './readRows';
+import { rejectAmbiguousHolders } from './rejectAmbiguousHolders';
 import { resolveLayout } from './resolveLayout';
 import type { Column, ColumnRole, ImportChoices, Question, Worksheet } from './types';
 
@@ -51,13 +52,14 @@ export async function buildPreview(
   const columns = describeColumns(sheetRows, headerRowIndex);
   const columnRoles = choices.columnRoles ?? detectColumnRoles(columns, choices);
   const layout = resolveLayout(columns, columnRoles, choices);
-  const reading = await readRows(
+  const sheetReading = await readRows(
     sheetRows,
     headerRowIndex,
     layout,
     choices,
     scaleProgress(reportProgress, 0, READ_FRACTION),
   );
+  const reading = rejectAmbiguousHolders(sheetReading, records);
   const request = {
     rows: reading.rows,
     areRowsDistinct: columns.some(({ header }) => header === LANYARD_EXPORT_HEADER),

@@ -3,7 +3,10 @@ import { normalizeText } from '../text/normalizeText';
 
 /** The first match decides, so `Certificate of insurance` is insurance. */
 const CATEGORY_PATTERNS: readonly (readonly [Category, RegExp])[] = [
-  ['insurance', /insurance|liability|indemnity|\b(policy|bond|coverage|workers'? comp)/],
+  [
+    'insurance',
+    /insurance|liability|indemnity|\b(policy|bond|coverage|workers'? comp|umbrella|commercial auto)/,
+  ],
   ['license', /licen[cs]|registration|\b(cdl|journeyman|master|contractor|driver)\b/],
   ['permit', /permit|\b(visa|authori[sz]ation|clearance)\b/],
   ['certification', /\bcert|accredit|diploma|\b(card|cpr|bls|acls|first aid)\b/],

@@ -21,6 +21,6 @@ export function createRowLimitError(): UserFacingError {
 
 export function createColumnLimitError(): UserFacingError {
   return new UserFacingError(
-    `This file has more than ${MAX_COLUMN_COUNT} columns. Delete the ones you don’t need.`,
+    `This file has more than ${MAX_COLUMN_COUNT} columns. Delete the ones you do not need.`,
   );
 }

@@ -71,15 +71,18 @@ const matchNumberAndTitle: MatchingRule = (credentials) => {
       : (index.get(`${holderKey}\n${titleKey}\n${toNumberKey(identifier)}`) ?? null);
 };
 
+/** Leaves a row to the unfilled requirement of its title, because one policy can cover several. */
 const matchNumber: MatchingRule = (credentials, claimed) => {
   const index: Index = new Map();
-  credentials.forEach((stored) =>
-    listNumberKeys(stored).forEach((key) =>
-      addToIndex(index, `${stored.holderKey}\n${key}`, stored),
-    ),
-  );
-  return ({ latestRow: { identifier, holderKey } }) =>
-    identifier === null
+  const placeholderKeys = new Set<string>();
+  credentials.forEach((stored) => {
+    const { credential, holderKey, titleKey, expiryKey, isArchived } = stored;
+    listNumberKeys(stored).forEach((key) => addToIndex(index, `${holderKey}\n${key}`, stored));
+    const isUnfilled = credential.requirementKey !== null && expiryKey === PLACEHOLDER_EXPIRY_KEY;
+    if (isUnfilled && !isArchived) placeholderKeys.add(`${holderKey}\n${titleKey}`);
+  });
+  return ({ latestRow: { identifier, holderKey, titleKey } }) =>
+    identifier === null || placeholderKeys.has(`${holderKey}\n${titleKey}`)
       ? null
       : takeUnclaimed(index, `${holderKey}\n${toNumberKey(identifier)}`, claimed);
 };

@@ -10,13 +10,10 @@ export type StateHint = 'noExpiry' | 'unknown' | 'unfinished' | 'withdrawn' | 'n
 const HINT_PATTERNS: readonly (readonly [StateHint, RegExp])[] = [
   // Lanyard exports a credential that does not expire as Ready, with no expiry date.
   ['noExpiry', /^ready$/i],
-  [
-    'unknown',
-    /^(missing|expired|expiring( soon)?|overdue|lapsed|pending|required|booked|allocated|not yet due)$/i,
-  ],
+  ['unknown', /^(missing|expired|expiring( soon)?|overdue|lapsed)$/i],
   [
     'unfinished',
-    /^(in progress|incomplete|enrolled|assigned|not (started|attempted|completed?))$/i,
+    /^(pending|required|booked|allocated|in progress|incomplete|enrolled|assigned|not (yet due|started|attempted|completed?))$/i,
   ],
   [
     'withdrawn',

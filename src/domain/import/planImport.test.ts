@@ -49,6 +49,25 @@ test('matches by number before title', async () => {
   expect(listExpiryDates(records, 'Electrician')).toHaveLength(1);
 });
 
+test('fills the requirement of the title before it renews by a shared number', async () => {
+  const stored = buildHolderRecords(LICENSE, {
+    title: 'Hazmat',
+    isPlaceholder: true,
+    requirementKey: 'hazmat',
+  });
+  const { outcomes } = await importLines(stored, ['Dana Ruiz,Hazmat,TX-12345,2029-03-15']);
+  expect(outcomes).toEqual(['filled']);
+});
+
+test('reports a row whose name fits two holders', async () => {
+  const stored = buildRecords({ holders: [{ name: 'John Smith' }, { name: 'john smith' }] });
+  const preview = await previewCsv(['Name,Title,Expiry', 'John Smith,CPR,2028-01-01'], {}, stored);
+  expect(preview).toMatchObject({
+    rows: [],
+    errors: [{ rowNumber: 2, message: expect.stringContaining('Two holders are named') }],
+  });
+});
+
 test('keeps two titles apart that share a number in the file', async () => {
   const lines = ['Dana Ruiz,Hazmat,TX-12345,2028-03-15', 'Dana Ruiz,License,TX-12345,2027-03-15'];
   expect((await importLines(buildHolderRecords(LICENSE), lines)).outcomes).toEqual([

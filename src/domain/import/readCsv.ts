@@ -57,7 +57,7 @@ export function readCsv(bytes: Uint8Array): Cells[] {
   const decodedText = legacyHookDecode(bytes);
   if (decodedText.includes('\ufffd') || decodedText.includes('\0')) {
     throw new UserFacingError(
-      'The text in this file can’t be read. Save it as “CSV UTF-8” or XLSX, then try again.',
+      'The text in this file cannot be read. Save it as “CSV UTF-8” or XLSX, then try again.',
     );
   }
   const text = normalizeLineEnds(decodedText);

@@ -96,7 +96,7 @@ describe('XLSX', () => {
     ['a truncated workbook', createXlsx({ Crew: ROWS }).slice(0, 200)],
     ['another kind of ZIP', zipSync({ 'content.xml': strToU8('<document/>') })],
   ])('refuses %s', async (_, bytes) => {
-    await expect(readWorksheets(bytes)).rejects.toThrow('damaged or isn’t an Excel workbook');
+    await expect(readWorksheets(bytes)).rejects.toThrow('damaged or is not an Excel workbook');
   });
 
   test('names the older format', async () => {

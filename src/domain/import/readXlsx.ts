@@ -64,7 +64,7 @@ export async function readXlsx(
   } catch (error) {
     if (error instanceof UserFacingError) throw error;
     throw new UserFacingError(
-      'This file is damaged or isn’t an Excel workbook. Save it as XLSX or “CSV UTF-8”, then try again.',
+      'This file is damaged or is not an Excel workbook. Save it as XLSX or “CSV UTF-8”, then try again.',
       { cause: error },
     );
   }

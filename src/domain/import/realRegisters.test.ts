@@ -74,11 +74,11 @@ test('does not read the deadline of an assigned course as its expiry', async () 
   expect(lines).toEqual(['Dana|CPR|||']);
 });
 
-test.each(['Not Started', 'Inactive', 'Suspended - board order'])(
+test.each(['Not Started', 'Booked', 'Pending', 'Inactive', 'Suspended - board order'])(
   'reports a dated row with the status %p',
   async (status) => {
     expect(await readErrors('Name,Course,Status,Due', `Dana,CPR,${status},2027-06-15`)).toEqual([
-      `It is marked “${status}”, so its dates don’t count`,
+      `It is marked “${status}”, so its dates do not count`,
     ]);
   },
 );

@@ -51,6 +51,20 @@ test('links by normalized title and adds a placeholder only for the rest', () =>
   expect(getPeriods(records, findCredential(records, 'CPR').id)).toEqual([]);
 });
 
+test('a blank placeholder gives way to a dated credential of its title', () => {
+  const records = applyLatestVersion(
+    buildHolder(
+      [[{ title: 'CPR' }], [{ title: 'CPR' }]],
+      [
+        { title: 'CPR', isPlaceholder: true },
+        { title: 'cpr', expiryDate: '2028-01-01' },
+      ],
+    ),
+  );
+
+  expect(listEntries(records.credentials)).toMatchObject([{ title: 'cpr', requirementKey: 'CPR' }]);
+});
+
 test('links the same title under another category, and reports it', () => {
   const records = buildHolder([[{ title: 'CPR' }]], [{ title: 'CPR', category: 'training' }]);
 

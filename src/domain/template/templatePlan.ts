@@ -1,11 +1,11 @@
 import {
   findRequirement,
   getCurrentPeriod,
-  getEvidence,
   getHolderTemplateVersion,
   getPeriods,
   requireHolder,
 } from '../record/accessors';
+import { hasNoUserData } from '../credential/requirementLinking';
 import { MAX_DATE, toEpochDay } from '../date/calendarDate';
 import { listEntries } from '../record/shardedCollection';
 import type { Credential, Holder, Records, Requirement, TemplateVersion } from '../record/types';
@@ -28,20 +28,17 @@ export interface HolderPlan {
   linked: RequirementMatch[];
   /** Each gets a placeholder. */
   added: Requirement[];
+  /** Blank placeholders whose requirement goes to a credential in `linked`. They are deleted. */
+  replaced: Credential[];
   unlinked: Omit<RequirementMatch, 'requirement'>[];
   /** Active, and neither linked before nor matched now. */
   unmatched: Credential[];
 }
 
 function isBlankPlaceholder(records: Records, holder: Holder, credential: Credential): boolean {
-  if (getPeriods(records, credential.id).length > 0) return false;
+  if (!hasNoUserData(records, credential)) return false;
   const requirement = findRequirement(getHolderTemplateVersion(records, holder), credential);
-  return (
-    credential.title === requirement?.title &&
-    credential.category === requirement.category &&
-    (credential.issuer ?? credential.identifier ?? credential.notes) === null &&
-    getEvidence(records, credential.id).length === 0
-  );
+  return credential.title === requirement?.title && credential.category === requirement.category;
 }
 
 /** Of several credentials with one title, the one that is valid longest meets the requirement. */
@@ -94,6 +91,7 @@ function planHolder(
     retained: [],
     linked: [],
     added: [],
+    replaced: [],
     unlinked: [],
     unmatched: [],
   };
@@ -104,9 +102,18 @@ function planHolder(
     // An import guesses categories, so the category only decides among credentials with one title.
     const sameCategory = sameTitled.filter(({ category }) => category === requirement.category);
     const candidates = sameCategory.length > 0 ? sameCategory : sameTitled;
-    // An archived credential keeps its link only while no active one matches.
-    const credential =
-      current && !current.archived ? current : (findLongestValid(records, candidates) ?? current);
+    const isCurrentBlank = current !== undefined && isBlankPlaceholder(records, holder, current);
+    // A blank or archived credential keeps its link only while no better one matches.
+    const challengers =
+      isCurrentBlank && !current.archived
+        ? sameTitled.filter(({ id }) => getPeriods(records, id).length > 0)
+        : candidates;
+    const isSettled = current !== undefined && !current.archived && !isCurrentBlank;
+    const credential = isSettled ? current : (findLongestValid(records, challengers) ?? current);
+    if (isCurrentBlank && credential !== current) {
+      plan.replaced.push(current);
+      matchedIds.add(current.id);
+    }
     if (credential) {
       const isBlank = isBlankPlaceholder(records, holder, credential);
       plan[credential === current ? 'retained' : 'linked'].push({

@@ -1,5 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column, Columns } from '../../component/common/Columns';
+import { NarrowColumnContext } from '../../component/common/narrowColumn';
 import { useLayout } from '../../component/common/useLayout';
 import { CredentialDetailScreen } from '../../component/credential/CredentialDetailScreen';
 import { DashboardScreen } from '../../component/dashboard/DashboardScreen';
@@ -16,11 +18,14 @@ import type { TabScreenProps } from '../routeTypes';
 import { useAddHolder } from './useAddHolder';
 import { useTabletSelection } from './useTabletSelection';
 
+const MIN_REGULAR_WORKSPACE_WIDTH = 800;
+
 /** The risk queue, and on a tablet the workspace: queue, detail, and evidence with reminders. */
 export function DashboardTab({ navigation, route }: TabScreenProps<'Dashboard'>): ReactNode {
   const { navigate, setParams } = navigation;
   const layout = useLayout();
   const isPhone = layout === 'phone';
+  const { width } = useWindowDimensions();
   const hasHolders = useAppSelector((state) => selectHolders(state).length > 0);
   const hasActiveHolders = useAppSelector((state) => selectActiveHolders(state).length > 0);
   const addHolder = useAddHolder(navigate, false);
@@ -52,25 +57,27 @@ export function DashboardTab({ navigation, route }: TabScreenProps<'Dashboard'>)
   }
 
   return (
-    <Columns>
-      <Column flex={layout === 'tabletWide' ? 1.3 : 1.2} label="Risk queue">
-        <DashboardScreen
-          selectedCredentialId={selectedId}
-          onOpenCredential={openCredential}
-          onAddCredential={hasActiveHolders ? () => navigate('CredentialForm', {}) : addHolder}
-          onImport={() => navigate('Import')}
-          onBackUp={() => navigate('Backup')}
-        />
-      </Column>
-      {selectedId !== undefined && (
-        <Column flex={2.3} hasDivider>
-          <CredentialDetailScreen
-            credentialId={selectedId}
-            {...createCredentialCallbacks(navigate, selectedId)}
-            onOpenHolder={(holderId) => navigate('Holders', { holderId })}
+    <NarrowColumnContext value={!isPhone && width < MIN_REGULAR_WORKSPACE_WIDTH}>
+      <Columns>
+        <Column flex={layout === 'tabletWide' ? 1.3 : 1.2} label="Risk queue">
+          <DashboardScreen
+            selectedCredentialId={selectedId}
+            onOpenCredential={openCredential}
+            onAddCredential={hasActiveHolders ? () => navigate('CredentialForm', {}) : addHolder}
+            onImport={() => navigate('Import')}
+            onBackUp={() => navigate('Backup')}
           />
         </Column>
-      )}
-    </Columns>
+        {selectedId !== undefined && (
+          <Column flex={2.3} hasDivider>
+            <CredentialDetailScreen
+              credentialId={selectedId}
+              {...createCredentialCallbacks(navigate, selectedId)}
+              onOpenHolder={(holderId) => navigate('Holders', { holderId })}
+            />
+          </Column>
+        )}
+      </Columns>
+    </NarrowColumnContext>
   );
 }

@@ -14,7 +14,8 @@ import { useTabletSelection } from './useTabletSelection';
 
 export function HoldersTab({ navigation, route }: TabScreenProps<'Holders'>): ReactNode {
   const { navigate, setParams } = navigation;
-  const isPhone = useLayout() === 'phone';
+  const layout = useLayout();
+  const isPhone = layout === 'phone';
   const isPro = useAppSelector(selectIsPro);
   const openPaywall = useOpenPaywall();
   const addHolder = useAddHolder(navigate, true);
@@ -61,6 +62,7 @@ export function HoldersTab({ navigation, route }: TabScreenProps<'Holders'>): Re
         onOpenCredential={(credentialId) => navigate('CredentialDetail', { credentialId })}
         onFillCredential={(credentialId) => navigate('CredentialForm', { credentialId })}
         onOpenHolder={(holderId) => navigate('HolderDetail', { holderId })}
+        onAddHolder={addHolder}
         onOpenTemplates={() => navigate('Templates')}
         onExport={(asOfDate, holderIds) => navigate('Export', { asOfDate, holderIds })}
       />
@@ -69,7 +71,7 @@ export function HoldersTab({ navigation, route }: TabScreenProps<'Holders'>): Re
 
   return (
     <Columns>
-      <Column flex={1.6}>
+      <Column flex={layout === 'tabletWide' ? 1.6 : 2.3}>
         <HolderListScreen
           selectedHolderId={selectedId}
           renderHeader={renderHeader}

@@ -10,7 +10,8 @@ import { useTabletSelection } from './useTabletSelection';
 
 export function TemplatesTab({ navigation, route }: TabScreenProps<'Templates'>): ReactNode {
   const { navigate, setParams } = navigation;
-  const isPhone = useLayout() === 'phone';
+  const layout = useLayout();
+  const isPhone = layout === 'phone';
   const requestedId = route.params?.templateId;
   const selectedId = useTabletSelection(
     useAppSelector((state) => requestedId && selectTemplate(state, requestedId)?.id),
@@ -25,7 +26,7 @@ export function TemplatesTab({ navigation, route }: TabScreenProps<'Templates'>)
 
   return (
     <Columns>
-      <Column flex={1.6}>
+      <Column flex={layout === 'tabletWide' ? 1.6 : 2.3}>
         <TemplateListScreen
           selectedTemplateId={selectedId}
           onOpenTemplate={openTemplate}

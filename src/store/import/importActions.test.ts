@@ -98,7 +98,7 @@ describe('undo', () => {
     const testStore = await createTestStore({ records: RECORDS });
     const completed = await importLines(testStore, LINES);
     await testStore.run(archiveCredential(findCredential(RECORDS, 'CPR').id, true));
-    await expect(testStore.run(undoImport(completed!))).rejects.toThrow('can’t be undone');
+    await expect(testStore.run(undoImport(completed!))).rejects.toThrow('cannot be undone');
   });
 
   test('removes the planner unlock of an imported credential', async () => {

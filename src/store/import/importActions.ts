@@ -3,13 +3,12 @@ import type { PickedFile } from '../../api/FilePicker';
 import { UserFacingError } from '../../domain/error/UserFacingError';
 import { createRowWriter } from '../../domain/import/createRowWriter';
 import { MAX_FILE_BYTE_COUNT } from '../../domain/import/limits';
-import { planImport, type ImportPlan, type ImportRequest } from '../../domain/import/planImport';
+import { planImport, type ImportRequest } from '../../domain/import/planImport';
 import { readSpreadsheet } from '../../domain/import/readSpreadsheet';
 import type { Worksheet } from '../../domain/import/types';
-import { hasPortableChange, type PortableRecords } from '../../domain/record/records';
+import { hasPortableChange } from '../../domain/record/records';
 import { getEntry, listKeyedEntries } from '../../domain/record/shardedCollection';
 import { commitChange } from '../commitChange';
-import { selectRecords } from '../selectors';
 import type { AppThunk, RootState } from '../types';
 import { yieldToUi } from '../yieldToUi';
 import {
@@ -18,13 +17,9 @@ import {
   throwIfCancelled,
   type ImportMonitor,
 } from './createProgressReporter';
+import { importCompleted, type CompletedImport } from './lastImportSlice';
 
 const ROWS_PER_BATCH = 500;
-
-export interface CompletedImport extends Omit<ImportPlan, 'plannedRows'> {
-  recordsBefore: PortableRecords;
-  recordsAfter: PortableRecords;
-}
 
 /** Reads the picked file, then deletes the app's copy of it. Resolves with null when cancelled. */
 export function readPickedSpreadsheet(
@@ -73,12 +68,14 @@ export function commitImport(
       return { ...counts, recordsBefore, recordsAfter: draft.records };
     },
   });
-  return (dispatch) => catchCancellation(dispatch(commit), monitor);
+  return async (dispatch) => {
+    const completed = await catchCancellation(dispatch(commit), monitor);
+    if (completed) dispatch(importCompleted(completed));
+    return completed;
+  };
 }
 
-export function selectCanUndoImport(state: RootState, completed: CompletedImport): boolean {
-  return !hasPortableChange(completed.recordsAfter, selectRecords(state));
-}
+export const selectUndoableImport = (state: RootState): CompletedImport | null => state.lastImport;
 
 export function undoImport({ recordsBefore, recordsAfter }: CompletedImport): AppThunk {
   return commitChange({
@@ -86,7 +83,7 @@ export function undoImport({ recordsBefore, recordsAfter }: CompletedImport): Ap
     apply(draft) {
       if (hasPortableChange(recordsAfter, draft.records)) {
         throw new UserFacingError(
-          'The import can’t be undone, because something changed after it.',
+          'The import cannot be undone, because something changed after it.',
         );
       }
       draft.replacePortableRecords(recordsBefore);

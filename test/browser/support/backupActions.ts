@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
+import { clickButton, openTab } from './pageActions';
 
 export const FIXTURE_BACKUP_PATH = path.resolve(__dirname, '../../fixture/version1/backup.zip');
 export const FIXTURE_PASSPHRASE = 'correct horse';
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 export async function openSettingsRow(page: Page, name: RegExp): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   const isTablet = page.viewportSize()!.width >= 700;
   if (isTablet) await clickButton(page, 'Backup and data');
   await clickButton(page, name);

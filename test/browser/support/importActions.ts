@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { clickButton } from './pageActions';
 
 export async function chooseFile(page: Page, buttonName: string, name: string, bytes: Uint8Array) {
   const fileChooser = page.waitForEvent('filechooser');

@@ -7,10 +7,11 @@ import { useTransitionValue } from '../animation';
 import { Text } from '../Text';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY, radius, spacing, useTheme } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
+import { useLayout } from '../useLayout';
 import type { ToastRequest } from './useToast';
 
-/** Taller than the tab bar and than a footer with one button. */
-const BOTTOM_CLEARANCE = 84;
+/** Taller than the tab bar and than a footer with one button. A compact tablet shows both. */
+const BOTTOM_CLEARANCES = { phone: 84, tabletCompact: 140, tabletWide: 84 };
 
 interface Props extends ToastRequest {
   onHide(): void;
@@ -20,6 +21,7 @@ interface Props extends ToastRequest {
 export function Toast({ message, tone, action, onHide }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const layout = useLayout();
   const translateY = useTransitionValue(spacing.lg, 0);
   useAnnouncement(message);
 
@@ -29,7 +31,7 @@ export function Toast({ message, tone, action, onHide }: Props): ReactElement {
   const color = colors.background;
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCES[layout] }]}>
       <Animated.View style={[styles.toast, { backgroundColor, transform: [{ translateY }] }]}>
         <View accessible role={isError ? 'alert' : 'status'} style={styles.content}>
           <Icon size={18} color={color} />
