@@ -32,6 +32,7 @@ describe('the entitlement refresh', () => {
       isPro: true,
       lastEntitlementCheck: services.clock.getNow(),
       downgradedAt: null,
+      reminderRestartMinute: null,
     });
   });
 

@@ -62,7 +62,7 @@ test('a blank placeholder gives way to a dated credential of its title', () => {
     ),
   );
 
-  expect(listEntries(records.credentials)).toMatchObject([{ title: 'cpr', requirementKey: 'CPR' }]);
+  expect(listLinked(records)).toMatchObject([{ title: 'cpr', requirementKey: 'CPR' }]);
 });
 
 test('links the same title under another category, and reports it', () => {
@@ -196,7 +196,7 @@ describe('for any two versions and any credentials', () => {
     .tuple(requirements, requirements, fc.array(credential, { maxLength: 8 }))
     .map(([first, second, credentials]) => buildHolder([first, second], credentials));
   const assertProperty = (check: (records: Records) => void) =>
-    fc.assert(fc.property(holderRecords, check), { seed: 1, numRuns: 200 });
+    fc.assert(fc.property(holderRecords, check), { seed: 1, numRuns: 1000 });
 
   it('applying again writes nothing', () => {
     assertProperty((previous) => {

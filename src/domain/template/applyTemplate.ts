@@ -13,7 +13,6 @@ import { getLatestVersion, requireTemplate } from './templateVersions';
 /** Writes nothing for a holder that already matches the latest version of `template`. */
 export function applyHolderPlan(draft: RecordsDraft, template: Template, plan: HolderPlan): void {
   const { holder } = plan;
-  for (const { id } of plan.replaced) removeCredentialRecords(draft, id);
   for (const { credential } of plan.unlinked) {
     patchCredential(draft, credential.id, { requirementKey: null });
   }

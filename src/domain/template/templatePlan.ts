@@ -28,8 +28,6 @@ export interface HolderPlan {
   linked: RequirementMatch[];
   /** Each gets a placeholder. */
   added: Requirement[];
-  /** Blank placeholders whose requirement goes to a credential in `linked`. They are deleted. */
-  replaced: Credential[];
   unlinked: Omit<RequirementMatch, 'requirement'>[];
   /** Active, and neither linked before nor matched now. */
   unmatched: Credential[];
@@ -51,6 +49,22 @@ function findLongestValid(records: Records, candidates: Credential[]): Credentia
     (left, right) =>
       getLastValidDay(right) - getLastValidDay(left) || compareKeys(left.id, right.id),
   )[0];
+}
+
+/** `current` keeps its link unless it is archived, or is a placeholder beside a dated credential. */
+function selectCredential(
+  records: Records,
+  requirement: Requirement,
+  current: Credential | undefined,
+  sameTitled: Credential[],
+): Credential | undefined {
+  const hasPeriod = ({ id }: Credential): boolean => getPeriods(records, id).length > 0;
+  const dated = sameTitled.filter(hasPeriod);
+  if (current && !current.archived && (dated.length === 0 || hasPeriod(current))) return current;
+  const candidates = dated.length > 0 ? dated : sameTitled;
+  // An import guesses categories, so the category only decides among credentials with one title.
+  const sameCategory = candidates.filter(({ category }) => category === requirement.category);
+  return findLongestValid(records, sameCategory.length > 0 ? sameCategory : candidates) ?? current;
 }
 
 /** Returns one credential per requirement key, and prefers an active one. */
@@ -91,7 +105,6 @@ function planHolder(
     retained: [],
     linked: [],
     added: [],
-    replaced: [],
     unlinked: [],
     unmatched: [],
   };
@@ -99,21 +112,7 @@ function planHolder(
   for (const requirement of requirements) {
     const current = linkedByKey.get(requirement.requirementKey);
     const sameTitled = candidatesByTitle.get(normalizeTitle(requirement.title)) ?? [];
-    // An import guesses categories, so the category only decides among credentials with one title.
-    const sameCategory = sameTitled.filter(({ category }) => category === requirement.category);
-    const candidates = sameCategory.length > 0 ? sameCategory : sameTitled;
-    const isCurrentBlank = current !== undefined && isBlankPlaceholder(records, holder, current);
-    // A blank or archived credential keeps its link only while no better one matches.
-    const challengers =
-      isCurrentBlank && !current.archived
-        ? sameTitled.filter(({ id }) => getPeriods(records, id).length > 0)
-        : candidates;
-    const isSettled = current !== undefined && !current.archived && !isCurrentBlank;
-    const credential = isSettled ? current : (findLongestValid(records, challengers) ?? current);
-    if (isCurrentBlank && credential !== current) {
-      plan.replaced.push(current);
-      matchedIds.add(current.id);
-    }
+    const credential = selectCredential(records, requirement, current, sameTitled);
     if (credential) {
       const isBlank = isBlankPlaceholder(records, holder, credential);
       plan[credential === current ? 'retained' : 'linked'].push({
