@@ -6,7 +6,6 @@ import { clickButton, openTab } from './support/pageActions';
 
 test.use({ viewport: { width: 1194, height: 834 } });
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const openGrid = (page: Page) => page.getByRole('radio', { name: 'Grid' }).click();
 
 function getShareSheet(page: Page) {
