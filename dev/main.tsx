@@ -17,5 +17,7 @@ if (parameters.has('fontScale')) applyFontScale(Number(parameters.get('fontScale
 
 // Lets browser tests change a fake while the app runs, and time the launch without the setup.
 Object.assign(window, { lanyardServices: services });
+// The benchmark exposes `gc`, so that the scenario's garbage is not collected during the launch.
+(window as { gc?(): void }).gc?.();
 performance.mark('appStart');
 createRoot(document.getElementById('root')!).render(<App services={services} />);

@@ -11,6 +11,8 @@ import { useAppSelector } from '../hook/storeHooks';
 import { CredentialListRow } from './CredentialListRow';
 
 /** In points at the default font size. */
+/** Points of rows kept mounted beyond each edge of the window. */
+const DRAW_DISTANCE = 250;
 const MIN_WIDTH_WITH_ICONS = 350;
 
 interface Props {
@@ -78,6 +80,7 @@ export function CredentialList({ rows, header, emptyContent, ...props }: Props):
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.credential.id}

@@ -4,7 +4,7 @@ export const MASK_PREFIX = '••••';
 const VISIBLE_CHARACTER_COUNT = 4;
 
 // People retype a number with other separators: `AB-123 45` and `ab12345` are the same number.
-export const IDENTIFIER_SEPARATORS = /[\s\-‐-―._/]/g;
+const IDENTIFIER_SEPARATORS = /[\s\-‐-―._/]/g;
 const DIGIT = /\d/;
 const PREFIXED_NUMBER = /^\D+(\d.{4,})$/;
 const OPTIONAL_SEPARATORS = `${IDENTIFIER_SEPARATORS.source}*`;
@@ -31,9 +31,17 @@ export function listSpellings(identifier: string): string[] {
   return numberPart === undefined ? [identifier] : [identifier, numberPart];
 }
 
+/** Drops the case and the separators, which do not distinguish two numbers. */
+export function toSearchKey(text: string): string {
+  return text.replace(IDENTIFIER_SEPARATORS, '').toLowerCase();
+}
+
 function redactIdentifier(text: string, identifier: string): string {
+  // Compiling a pattern per credential is slow, so it is done only for text that has the number.
+  const searchKey = toSearchKey(identifier);
+  if (searchKey === '' || !toSearchKey(text).includes(searchKey)) return text;
+
   const characters = [...identifier.replace(IDENTIFIER_SEPARATORS, '')];
-  if (characters.length === 0) return text;
   const pattern = characters
     .map((character) => character.replace(/[\\^$*+?()[\]{}|]/, '\\$&'))
     .join(OPTIONAL_SEPARATORS);
@@ -46,7 +54,7 @@ function redactIdentifier(text: string, identifier: string): string {
 
 /** Masks each of `identifiers` where it occurs in `text`, such as a title, note or file name. */
 export function redactIdentifiers(text: string, identifiers: readonly string[]): string {
-  // Most titles have no digit, and compiling a pattern per credential is slow.
+  // Most titles have no digit, which rules out most identifiers.
   const spellings = DIGIT.test(text)
     ? identifiers.flatMap(listSpellings)
     : identifiers.filter((identifier) => !DIGIT.test(identifier));

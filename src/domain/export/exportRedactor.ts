@@ -1,9 +1,9 @@
 import type { CredentialRow } from '../credential/credentialRow';
 import {
-  IDENTIFIER_SEPARATORS,
   listIdentifiers,
   listSpellings,
   redactIdentifiers,
+  toSearchKey,
 } from '../credential/identifierMasking';
 import { cacheByText } from '../text/cacheByText';
 
@@ -12,10 +12,6 @@ export type Redact = (text: string, holderId: string) => string;
 
 const DIGIT = /\d/;
 const MIN_DISTINCTIVE_LENGTH = 5;
-
-function toSearchKey(text: string): string {
-  return text.replace(IDENTIFIER_SEPARATORS, '').toLowerCase();
-}
 
 /**
  * Returns `redactIdentifiers` for the identifiers of all `rows`, because people also type a number
