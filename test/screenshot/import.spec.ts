@@ -114,3 +114,17 @@ test('a file without holders, and a refused file', async ({ page, capture }) => 
   await page.getByText('This file cannot be imported').waitFor();
   await capture('import-refused');
 });
+
+test('a second file after an import', async ({ page, capture }) => {
+  await chooseFile(page, 'Choose a file', 'crew.csv', createCsv(HEADER, ...FIRST_LINES));
+  await clickButton(page, 'Import 4 credentials');
+  await clickButton(page, 'Done');
+  await openTab(page, 'Holders');
+  await clickButton(page, 'Import a spreadsheet');
+  await page.getByRole('button', { name: 'Undo the last import' }).waitFor();
+  await capture('import-undo');
+  const line = 'Dana Ruiz,Electrical contractor,ME-482345,2029-01-30';
+  await chooseFile(page, 'Choose a file', 'update.csv', createCsv(HEADER, line));
+  await page.getByText('1 renewal under another title').scrollIntoViewIfNeeded();
+  await capture('import-other-title');
+});

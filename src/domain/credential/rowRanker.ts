@@ -18,18 +18,30 @@ function listStaleShardIndexes(previous: RowSources | null, next: RowSources): n
   );
 }
 
-function mergeRankedRows(left: CredentialRow[], right: CredentialRow[]): CredentialRow[] {
-  const mergedRows: CredentialRow[] = [];
-  let rightIndex = 0;
-  for (const leftRow of left) {
-    let rightRow = right[rightIndex];
-    while (rightRow && compareByRisk(rightRow, leftRow) < 0) {
-      mergedRows.push(rightRow);
-      rightRow = right[++rightIndex];
-    }
-    mergedRows.push(leftRow);
+/** Returns the index at which `row` belongs in `rankedRows`, by binary search. */
+function findInsertionIndex(rankedRows: readonly CredentialRow[], row: CredentialRow): number {
+  let lowIndex = 0;
+  let highIndex = rankedRows.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if (compareByRisk(rankedRows[middleIndex] ?? row, row) < 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
   }
-  return mergedRows.concat(right.slice(rightIndex));
+  return lowIndex;
+}
+
+/** Compares only around each of the few `newRows`, instead of reading every retained row. */
+function mergeRankedRows(retainedRows: CredentialRow[], newRows: CredentialRow[]): CredentialRow[] {
+  if (retainedRows.length === 0) return newRows;
+  const segments: CredentialRow[][] = [];
+  let startIndex = 0;
+  for (const row of newRows) {
+    const endIndex = findInsertionIndex(retainedRows, row);
+    segments.push(retainedRows.slice(startIndex, endIndex), [row]);
+    startIndex = endIndex;
+  }
+  segments.push(retainedRows.slice(startIndex));
+  return segments.flat();
 }
 
 /** Returns a function that ranks all rows, rebuilding only the shards that changed since its last call. */

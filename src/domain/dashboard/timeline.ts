@@ -62,7 +62,10 @@ export function buildTimeline(rows: readonly CredentialRow[], currentDate: Calen
   const expiries = [];
   for (const { currentPeriod, state } of rows) {
     const expiryDate = currentPeriod?.expiryDate;
-    if (!expiryDate || expiryDate > lastDate || expiryDate < currentDate) continue;
+    const isPastTimeline = !expiryDate || expiryDate > lastDate;
+    // Ready rows rank last and by expiry, so the remaining ones are past the timeline too.
+    if (isPastTimeline && state === 'ready') break;
+    if (isPastTimeline || expiryDate < currentDate) continue;
     expiries.push({ dayOffset: countDaysBetween(currentDate, expiryDate), state });
   }
 
