@@ -24,3 +24,8 @@ export async function createWorkDirectory(fileStore: FileStore, uniqueId: string
   await fileStore.createDirectory(workDirectory);
   return workDirectory;
 }
+
+/** Never rejects: what remains in the temporary directory is deleted at the next launch. */
+export function deleteTemporaryPath(fileStore: FileStore, path: string): Promise<void> {
+  return fileStore.deletePath(path).catch(() => undefined);
+}

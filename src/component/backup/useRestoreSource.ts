@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { deleteTemporaryPath } from '../../store/backup/diskSpace';
+import { deleteTemporaryPath } from '../../api/filePaths';
 import { openBackup, pickBackup, type PickedBackup } from '../../store/backup/openBackup';
 import type { RestoreSource } from '../../store/backup/restoreActions';
 import { openSnapshot } from '../../store/backup/snapshotActions';

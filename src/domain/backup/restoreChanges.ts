@@ -1,11 +1,6 @@
 import type { PortableRecords } from '../record/records';
 import type { RecordsDraft } from '../record/RecordsDraft';
-import {
-  countEntries,
-  createCollection,
-  getEntry,
-  listKeyedEntries,
-} from '../record/shardedCollection';
+import { countEntries, createCollection, listKeyedEntries } from '../record/shardedCollection';
 import type { Evidence, Records } from '../record/types';
 import { applyDowngrade } from '../tier/entitlementChanges';
 import { FREE_CREDENTIAL_LIMIT, FREE_HOLDER_LIMIT, hasProFeatures } from '../tier/tierPolicy';
@@ -55,9 +50,6 @@ export function exceedsFreeTier(
 /** This install keeps its subscription, and its planner unlocks for credentials that remain. */
 export function replaceRecords(draft: RecordsDraft, records: PortableRecords): void {
   draft.replacePortableRecords(records);
-  for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
-    if (!getEntry(records.credentials, credentialId)) draft.remove('plannerUnlocks', credentialId);
-  }
   // A free reminder that fell due between the backup and now was never delivered on this device.
   draft.update('entitlement', { reminderRestartMinute: draft.localMinute });
   if (exceedsFreeTier(records, draft.records)) applyDowngrade(draft);

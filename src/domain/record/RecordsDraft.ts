@@ -1,7 +1,13 @@
 import { toLocalMinute } from '../date/localTime';
 import type { ClockReading, Instant, LocalMinute } from '../date/types';
 import { PORTABLE_COLLECTION_NAMES, type PortableRecords } from './records';
-import { getEntry, getShard, getShardIndex, type ShardedCollection } from './shardedCollection';
+import {
+  getEntry,
+  getShard,
+  getShardIndex,
+  listKeyedEntries,
+  type ShardedCollection,
+} from './shardedCollection';
 import type {
   CollectionEntries,
   CollectionName,
@@ -43,6 +49,7 @@ export class RecordsDraft {
     this.records = { ...this.records, [name]: { ...this.records[name], ...fields } };
   }
 
+  /** Also removes the planner unlocks of credentials that `source` does not have. */
   replacePortableRecords(source: PortableRecords): void {
     const collections = PORTABLE_COLLECTION_NAMES.map((name) => [name, source[name]]);
     this.records = {
@@ -50,6 +57,9 @@ export class RecordsDraft {
       ...Object.fromEntries(collections),
       settings: source.settings,
     };
+    for (const [credentialId] of listKeyedEntries(this.records.plannerUnlocks)) {
+      if (!getEntry(source.credentials, credentialId)) this.remove('plannerUnlocks', credentialId);
+    }
   }
 
   private getWritableShard(name: CollectionName, key: string): Record<string, unknown> {

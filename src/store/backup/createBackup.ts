@@ -1,4 +1,9 @@
-import { createWorkDirectory, getEvidencePath, listEvidenceFileNames } from '../../api/filePaths';
+import {
+  createWorkDirectory,
+  deleteTemporaryPath,
+  getEvidencePath,
+  listEvidenceFileNames,
+} from '../../api/filePaths';
 import type { FileStore } from '../../api/FileStore';
 import { computeChecksum, writeManifest, writeRecordFiles } from '../../api/repository/recordFiles';
 import { sumByteCounts } from '../../domain/backup/archiveEntries';
@@ -12,7 +17,7 @@ import { selectRecords } from '../selectors';
 import { readTime } from '../timeSlice';
 import type { AppThunk } from '../types';
 import { recordBackup } from './backupStatus';
-import { assertFreeSpace, deleteTemporaryPath } from './diskSpace';
+import { assertFreeSpace } from './diskSpace';
 import { ProgressReporter, type TaskOptions } from './ProgressReporter';
 
 export interface SavedBackup {

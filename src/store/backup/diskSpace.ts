@@ -9,8 +9,3 @@ export async function assertFreeSpace(fileStore: FileStore, byteCount: number): 
   error.message = `This device is out of storage. Free up ${formatByteCount(missingByteCount)} and try again.`;
   throw error;
 }
-
-/** Never rejects: what remains in the temporary directory is deleted at the next launch. */
-export function deleteTemporaryPath(fileStore: FileStore, path: string): Promise<void> {
-  return fileStore.deletePath(path).catch(() => undefined);
-}

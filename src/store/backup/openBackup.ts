@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import type { PickedFile } from '../../api/FilePicker';
-import { createWorkDirectory } from '../../api/filePaths';
+import { createWorkDirectory, deleteTemporaryPath } from '../../api/filePaths';
 import type { FileStore } from '../../api/FileStore';
 import { readManifest, readRecordFiles, verifyChecksum } from '../../api/repository/recordFiles';
 import type { Services } from '../../api/Services';
@@ -13,7 +13,7 @@ import type { Instant } from '../../domain/date/types';
 import { EVIDENCE_DIRECTORY_NAME } from '../../domain/record/directoryNames';
 import type { PortableRecords } from '../../domain/record/records';
 import type { AppThunk } from '../types';
-import { assertFreeSpace, deleteTemporaryPath } from './diskSpace';
+import { assertFreeSpace } from './diskSpace';
 import { ProgressReporter, type TaskOptions } from './ProgressReporter';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';

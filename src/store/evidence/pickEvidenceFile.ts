@@ -1,3 +1,4 @@
+import { deleteTemporaryPath } from '../../api/filePaths';
 import type { PhotoSource, PickedFile } from '../../api/FilePicker';
 import type { FileStore } from '../../api/FileStore';
 import { FileTooLargeError } from '../../api/FileTooLargeError';
@@ -31,7 +32,7 @@ async function inspectFile(fileStore: FileStore, picked: PickedFile): Promise<Pe
  */
 export function discardPickedFile(path: string): AppThunk {
   return (_, __, { services, queue }) =>
-    queue.enqueue(() => services.fileStore.deletePath(path)).catch(() => undefined);
+    queue.enqueue(() => deleteTemporaryPath(services.fileStore, path));
 }
 
 /** Resolves with null on cancel. A refused file is deleted; the caller discards an accepted one. */

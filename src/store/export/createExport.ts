@@ -1,4 +1,4 @@
-import { createWorkDirectory } from '../../api/filePaths';
+import { createWorkDirectory, deleteTemporaryPath } from '../../api/filePaths';
 import { UserFacingError } from '../../domain/error/UserFacingError';
 import { getExportFileName } from '../../domain/export/exportFileName';
 import { addExportRecord } from '../../domain/export/exportHistory';
@@ -88,8 +88,7 @@ export function createExport(
       await dispatch(commitChange({ apply: (draft) => addExportRecord(draft, record) }));
       return createdExport;
     } catch (error) {
-      // A failed deletion must not replace `error`; the next launch deletes the directory.
-      await services.fileStore.deletePath(workDirectory).catch(() => undefined);
+      await deleteTemporaryPath(services.fileStore, workDirectory);
       if (signal?.aborted) return null;
       throw error;
     }

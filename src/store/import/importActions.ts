@@ -1,3 +1,4 @@
+import { deleteTemporaryPath } from '../../api/filePaths';
 import { FileTooLargeError } from '../../api/FileTooLargeError';
 import type { PickedFile } from '../../api/FilePicker';
 import { UserFacingError } from '../../domain/error/UserFacingError';
@@ -7,7 +8,6 @@ import { planImport, type ImportRequest } from '../../domain/import/planImport';
 import { readSpreadsheet } from '../../domain/import/readSpreadsheet';
 import type { Worksheet } from '../../domain/import/types';
 import { hasPortableChange } from '../../domain/record/records';
-import { getEntry, listKeyedEntries } from '../../domain/record/shardedCollection';
 import { commitChange } from '../commitChange';
 import type { AppThunk, RootState } from '../types';
 import { yieldToUi } from '../yieldToUi';
@@ -38,8 +38,7 @@ export function readPickedSpreadsheet(
         monitor,
       );
     } finally {
-      // A copy that stays is deleted with the temporary directory at the next launch.
-      await Promise.allSettled([fileStore.deletePath(path)]);
+      await deleteTemporaryPath(fileStore, path);
     }
   };
 }
@@ -87,11 +86,6 @@ export function undoImport({ recordsBefore, recordsAfter }: CompletedImport): Ap
         );
       }
       draft.replacePortableRecords(recordsBefore);
-      for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
-        if (!getEntry(recordsBefore.credentials, credentialId)) {
-          draft.remove('plannerUnlocks', credentialId);
-        }
-      }
     },
   });
 }

@@ -1,4 +1,4 @@
-import { getTemporaryDirectory } from '../../api/filePaths';
+import { deleteTemporaryPath, getTemporaryDirectory } from '../../api/filePaths';
 import { scheduleFileDeletion } from '../../domain/record/changeBookkeeping';
 import {
   EVIDENCE_DIRECTORY_NAME,
@@ -6,7 +6,6 @@ import {
   SNAPSHOT_DIRECTORY_NAME,
 } from '../../domain/record/directoryNames';
 import { EMPTY_RECORDS } from '../../domain/record/records';
-import { listKeyedEntries } from '../../domain/record/shardedCollection';
 import { commitChange } from '../commitChange';
 import type { AppThunk } from '../types';
 
@@ -23,7 +22,7 @@ export function setExpiringWindow(expiringWindowDays: number): AppThunk {
 /** Removes picked files, exports and share copies. A failure is retried at the next launch. */
 export function deleteTemporaryFiles(): AppThunk {
   return (_, __, { services: { fileStore } }) =>
-    fileStore.deletePath(getTemporaryDirectory(fileStore)).catch(() => undefined);
+    deleteTemporaryPath(fileStore, getTemporaryDirectory(fileStore));
 }
 
 /** Keeps the subscription and the app lock. */
@@ -34,9 +33,6 @@ export function deleteAllData(): AppThunk {
         async apply(draft) {
           draft.replacePortableRecords(EMPTY_RECORDS);
           draft.update('device', { lastBackupAt: null });
-          for (const [credentialId] of listKeyedEntries(draft.records.plannerUnlocks)) {
-            draft.remove('plannerUnlocks', credentialId);
-          }
           // Files are listed one by one: a retried directory deletion would also take later files.
           for (const name of DATA_DIRECTORY_NAMES) {
             const directory = `${fileStore.documentsDirectory}/${name}`;
